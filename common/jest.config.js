@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'common',
+  rootDir: '..',
+  roots: ['<rootDir>/common'],
+};
