@@ -1,4 +1,5 @@
 import type { Point, Stroke } from '../protocol/strokes';
+
 import type { Size } from './coordinates';
 
 const WIDTH_UNITS_PER_SHORTER_SIDE = 400;

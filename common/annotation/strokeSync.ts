@@ -1,5 +1,6 @@
 import { MAX_POINTS_PER_BATCH } from '../protocol/limits';
 import type { StrokeAppend, StrokeEdit, StrokeSync } from '../protocol/strokes';
+
 import type { StrokeList, SurfaceStroke } from './strokeList';
 
 /** Splits the points of `stroke` from `startIndex` onward into batches of the permitted size. */

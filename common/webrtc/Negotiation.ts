@@ -1,4 +1,5 @@
 import type { IceCandidate } from '../protocol/negotiation';
+
 import type { NegotiablePeerConnection, PeerConnectionState } from './peerConnection';
 
 export interface NegotiationCallbacks {

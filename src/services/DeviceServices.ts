@@ -26,6 +26,8 @@ export interface ScreenCaptureOptions {
 export interface ScreenCaptureService {
   /** False where the app cannot stop the phone from locking while another app is in front. */
   canPreventAutoLock: boolean;
+  /** False where a dismissed picker leaves `startCapture` pending. */
+  reportsPickerCancel: boolean;
   /** An invisible view that must be mounted once for `startCapture` to open the picker. */
   PickerHost: ComponentType;
   /**
@@ -77,6 +79,11 @@ export interface AppStateMonitor {
 export interface LinkMonitor {
   /** Calls `listener` with the link that launched the app, if any, and with each later one. */
   subscribe(listener: (link: string) => void): Unsubscribe;
+}
+
+export interface BackButton {
+  /** While subscribed, Android's Back calls the newest `listener` and does nothing else. */
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 export interface PermissionService {
@@ -133,6 +140,7 @@ export interface DeviceServices {
   network: NetworkMonitor;
   appState: AppStateMonitor;
   links: LinkMonitor;
+  backButton: BackButton;
   permissions: PermissionService;
   notification: BroadcastNotification;
   backgroundTask: BackgroundTask;
