@@ -59,3 +59,8 @@ export type SlotCount = v.InferOutput<typeof slotCountSchema>;
 
 /** A coordinate normalized to the content rectangle. */
 export const coordinateSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+
+/** Returns `code` in groups of three digits. */
+export function formatCode(code: string): string {
+  return code.replace(/(\d{3})(?=\d)/g, '$1 ');
+}
