@@ -1,0 +1,67 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+import { SENDER_FIELD_TRIALS } from '../../common/webrtc/mediaTuning';
+
+/** Resolves to loopback in the test browser, where its pages are not a secure context. */
+export const INSECURE_HOST_NAME = 'display.test';
+
+const CHROMIUM_COMMANDS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+// The flag replaces Playwright's own list, so the features that contact other hosts are repeated.
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  'AimEnabled',
+  'AutofillServerCommunication',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+export interface ChromiumOptions {
+  /** Defaults to the field trials that the phone app ships. */
+  fieldTrials?: Record<string, string>;
+  extraArguments?: string[];
+}
+
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map(command => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+/** Returns the argument for `chromium.launch`. */
+export function getLaunchOptions({
+  fieldTrials = SENDER_FIELD_TRIALS,
+  extraArguments = [],
+}: ChromiumOptions = {}): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      `--force-fieldtrials=${Object.entries(fieldTrials).flat().join('/')}`,
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      `--host-resolver-rules=MAP ${INSECURE_HOST_NAME} 127.0.0.1`,
+      '--allow-loopback-in-peer-connection',
+      '--disable-background-networking',
+      '--disable-gpu',
+      '--disable-quic',
+      ...extraArguments,
+    ],
+  };
+}
