@@ -1,0 +1,2 @@
+<!-- Notifications look this icon up by name, so resource shrinking would remove it. -->
+<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/ic_notification" />
