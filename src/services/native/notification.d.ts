@@ -1,0 +1,3 @@
+import type { BroadcastNotification } from '../DeviceServices';
+
+export function createBroadcastNotification(): BroadcastNotification;

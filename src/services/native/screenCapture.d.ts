@@ -1,0 +1,3 @@
+import type { ScreenCaptureService } from '../DeviceServices';
+
+export const screenCapture: ScreenCaptureService;

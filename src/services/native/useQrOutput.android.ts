@@ -1,0 +1,26 @@
+import type { CameraOutput } from 'react-native-vision-camera';
+import {
+  type TargetBarcodeFormat,
+  useBarcodeScannerOutput,
+} from 'react-native-vision-camera-barcode-scanner';
+
+import type { QrOutputOptions } from './useQrOutput';
+
+// A new array on each render would reconfigure the camera.
+const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+
+export function useQrOutput({ onScan, onError }: QrOutputOptions): CameraOutput {
+  return useBarcodeScannerOutput({
+    barcodeFormats: BARCODE_FORMATS,
+    // A code on a display across the room covers too few pixels at preview resolution.
+    outputResolution: 'full',
+    onBarcodeScanned(barcodes) {
+      for (const { rawValue } of barcodes) {
+        if (rawValue) {
+          onScan(rawValue);
+        }
+      }
+    },
+    onError,
+  });
+}
