@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'receiver',
+  rootDir: '..',
+  roots: ['<rootDir>/receiver'],
+};

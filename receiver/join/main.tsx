@@ -1,0 +1,6 @@
+import { renderPage } from '../renderPage';
+
+import { JoinPage } from './JoinPage';
+import './join.css';
+
+renderPage(<JoinPage />);

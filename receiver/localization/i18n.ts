@@ -1,0 +1,18 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import en from './en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  resources: { en: { translation: en } },
+  lng: navigator.language,
+  fallbackLng: 'en',
+  // React escapes text itself.
+  interpolation: { escapeValue: false },
+});
