@@ -1,10 +1,13 @@
 import { BackHandler } from 'react-native';
 
-import type { DeviceServices } from '../DeviceServices';
+import type { BackButton } from '../DeviceServices';
 
-export const backButton: DeviceServices['backButton'] = {
+export const backButton: BackButton = {
   subscribe(listener) {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
     return () => subscription.remove();
   },
 };
