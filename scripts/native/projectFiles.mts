@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { isDeepStrictEqual } from 'node:util';
 import { parse as parsePlist } from 'plist';
 
 const PROJECT_ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -31,7 +32,7 @@ export function findMatches(filePath: string, pattern: RegExp): string[] {
 /** Throws an error that names `label` and both values unless they are deeply equal. */
 export function assertValue(label: string, actual: unknown, expected: unknown): void {
   const message = `${label} is ${JSON.stringify(actual)}, expected ${JSON.stringify(expected)}`;
-  assert.deepEqual(actual, expected, message);
+  assert(isDeepStrictEqual(actual, expected), message);
 }
 
 /** Runs in the project root and returns stdout. A failure throws an error that includes stderr. */
