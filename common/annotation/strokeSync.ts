@@ -3,22 +3,13 @@ import type { StrokeAppend, StrokeEdit, StrokeSync } from '../protocol/strokes';
 
 import type { StrokeList, SurfaceStroke } from './strokeList';
 
-/** Splits the points of `stroke` from `startIndex` onward into batches of the permitted size. */
-export function createAppendEdits(
+/** Returns the batch of `stroke` that starts at `startIndex`. */
+export function createAppendEdit(
   { backgroundId, ...stroke }: SurfaceStroke,
   startIndex: number,
-): StrokeAppend[] {
-  const edits: StrokeAppend[] = [];
-  for (let index = startIndex; index < stroke.points.length; index += MAX_POINTS_PER_BATCH) {
-    const points = stroke.points.slice(index, index + MAX_POINTS_PER_BATCH);
-    edits.push({
-      action: 'append',
-      stroke: { ...stroke, points },
-      startIndex: index,
-      backgroundId,
-    });
-  }
-  return edits;
+): StrokeAppend {
+  const points = stroke.points.slice(startIndex, startIndex + MAX_POINTS_PER_BATCH);
+  return { action: 'append', stroke: { ...stroke, points }, startIndex, backgroundId };
 }
 
 /** Describes the receiver's copy of one author's strokes. */
@@ -39,12 +30,19 @@ export function reconcileStrokes(
   sync: StrokeSync,
 ): { strokes: StrokeList; edits: StrokeEdit[] } {
   const strokesById = new Map(authorStrokes.map(stroke => [stroke.id, stroke]));
-  const strokes = sync.strokeIds.flatMap(strokeId => strokesById.get(strokeId) ?? []);
-  const edits = sync.strokeIds.flatMap((strokeId, index): StrokeEdit[] => {
+  const strokes: SurfaceStroke[] = [];
+  const edits: StrokeEdit[] = [];
+  sync.strokeIds.forEach((strokeId, strokeIndex) => {
     const stroke = strokesById.get(strokeId);
-    return stroke
-      ? createAppendEdits(stroke, sync.pointCounts?.[index] ?? 0)
-      : [{ action: 'undo', strokeId }];
+    const pointCount = sync.pointCounts?.[strokeIndex] ?? 0;
+    if (!stroke) {
+      edits.push({ action: 'undo', strokeId });
+    } else {
+      strokes.push(stroke);
+      for (let index = pointCount; index < stroke.points.length; index += MAX_POINTS_PER_BATCH) {
+        edits.push(createAppendEdit(stroke, index));
+      }
+    }
   });
   return { strokes, edits };
 }

@@ -9,11 +9,15 @@ export type Point = v.InferOutput<typeof pointSchema>;
 const strokeTargetSchema = v.picklist(['sender', 'display']);
 export type StrokeTarget = v.InferOutput<typeof strokeTargetSchema>;
 
-const strokeBatchSchema = v.object({
-  id: uuidSchema,
+export const brushSchema = v.object({
   tool: v.picklist(['pen', 'highlighter', 'eraser']),
   color: v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i)),
   width: v.picklist([2, 4, 8]),
+});
+
+const strokeBatchSchema = v.object({
+  id: uuidSchema,
+  ...brushSchema.entries,
   points: v.pipe(v.array(pointSchema), v.maxLength(MAX_POINTS_PER_BATCH)),
   target: strokeTargetSchema,
 });

@@ -1,0 +1,18 @@
+import type { Brush } from '../../../common/annotation/strokeGeometry';
+
+export const BRUSH_TOOLS = ['pen', 'highlighter', 'eraser'] as const;
+
+export const BRUSH_COLORS = [
+  { name: 'red', value: '#f0263c' },
+  { name: 'yellow', value: '#ffc400' },
+  { name: 'green', value: '#12b35a' },
+  { name: 'blue', value: '#1a73ff' },
+] as const;
+
+export const BRUSH_WIDTHS = [
+  { name: 'thin', value: 2 },
+  { name: 'medium', value: 4 },
+  { name: 'thick', value: 8 },
+] as const;
+
+export const DEFAULT_BRUSH: Brush = { tool: 'pen', color: BRUSH_COLORS[0].value, width: 4 };
