@@ -1,0 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { NO_SLOT, type Participant } from '../../common/protocol/session';
+
+import type { RootState } from './types';
+
+export function selectParticipant(state: RootState, id: string | null): Participant | undefined {
+  return state.session.participants.find(({ deviceId }) => deviceId === id);
+}
+
+export function selectOwnParticipant(state: RootState): Participant | undefined {
+  return selectParticipant(state, state.device.id);
+}
+
+export const selectSlotHolders = createSelector(
+  (state: RootState) => state.session.participants,
+  participants =>
+    participants.filter(({ slot }) => slot !== NO_SLOT).sort((a, b) => a.slot - b.slot),
+);
+
+export function selectIsModerator(state: RootState): boolean {
+  return selectOwnParticipant(state)?.role === 'moderator';
+}
+
+export function selectChannelName({ session }: RootState): string {
+  return session.shared?.channelName ?? session.membership?.channelName ?? '';
+}
+
+/** True while signals get through to the receiver. */
+export function selectIsDisplayReachable({ session }: RootState): boolean {
+  return session.status === 'joined' && session.shared?.displayConnected === true;
+}
+
+export function selectHasControlGrant(state: RootState): boolean {
+  return selectIsDisplayReachable(state) && state.session.shared?.controllerId === state.device.id;
+}
+
+export function selectCanDrawOnDisplay(state: RootState): boolean {
+  return state.session.shared?.drawingAllowed === true || selectIsModerator(state);
+}
+
+export const selectPendingRequests = createSelector(
+  (state: RootState) => state.session.shared?.requests,
+  (requests = []) => requests.filter(({ status }) => status === 'pending'),
+);
+
+/** The position of this phone among the queued requests, from 1, or 0 when it is not queued. */
+export function selectQueuePosition({ session, device }: RootState): number {
+  const queue = session.shared?.requests.filter(({ status }) => status === 'approved') ?? [];
+  return queue.findIndex(({ deviceId }) => deviceId === device.id) + 1;
+}

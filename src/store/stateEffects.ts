@@ -1,0 +1,74 @@
+import type { TFunction } from 'i18next';
+
+import type { AppServices } from '../services/createAppServices';
+import type { NotificationAction, NotificationContent } from '../services/DeviceServices';
+
+import {
+  selectIsCapturing,
+  selectIsVideoEnabled,
+  selectNeedsWakeLock,
+  selectSlotState,
+} from './broadcastSelectors';
+import { selectChannelName } from './sessionSelectors';
+import type { AppStore, RootState } from './types';
+
+function observeState<Value>(
+  store: AppStore,
+  selectValue: (state: RootState) => Value,
+  onChange: (value: Value) => void,
+): void {
+  let lastValue = selectValue(store.getState());
+  store.subscribe(() => {
+    const value = selectValue(store.getState());
+    if (value !== lastValue) {
+      lastValue = value;
+      onChange(value);
+    }
+  });
+}
+
+type NotificationKind = 'live' | 'paused';
+
+function selectNotificationKind(state: RootState): NotificationKind | null {
+  if (!selectIsCapturing(state)) {
+    return null;
+  }
+  return state.broadcast.isPausedByUser ? 'paused' : 'live';
+}
+
+function createNotification(
+  kind: NotificationKind,
+  displayName: string,
+  t: TFunction,
+): NotificationContent {
+  const actions: NotificationAction[] = [kind === 'paused' ? 'resume' : 'pause', 'stop'];
+  return {
+    channelName: t('notification.channel'),
+    title: t(`privacyBanner.${kind}`),
+    body: t(`notification.${kind}`, { displayName }),
+    actions: actions.map(id => ({ id, label: t(`broadcast.${id}`) })),
+  };
+}
+
+/** Applies the state to the services. It runs outside React, so it also works in the background. */
+export function startStateEffects(store: AppStore, services: AppServices, t: TFunction): void {
+  const { broadcaster, device, session } = services;
+
+  observeState(store, selectIsVideoEnabled, isEnabled => broadcaster.setVideoEnabled(isEnabled));
+
+  observeState(store, selectNeedsWakeLock, isEnabled => device.wakeLock.setEnabled(isEnabled));
+
+  observeState(store, selectSlotState, state => {
+    if (state) {
+      void session.applySignal({ type: 'slot', payload: { action: 'set-state', state } });
+    }
+  });
+
+  observeState(store, selectNotificationKind, kind => {
+    if (kind) {
+      device.notification.show(createNotification(kind, selectChannelName(store.getState()), t));
+    } else {
+      device.notification.hide();
+    }
+  });
+}
