@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ModeratorButton } from '../components/moderator/ModeratorButton';
+import { NoticeBanner } from '../components/NoticeBanner';
+import { ConnectionBanner } from '../components/session/ConnectionBanner';
+import { ParticipantList } from '../components/session/ParticipantList';
+import { SessionActions } from '../components/session/SessionActions';
+import { SessionSummary } from '../components/session/SessionSummary';
+import { ShareRequestBanner } from '../components/session/ShareRequestBanner';
+import { Dialog } from '../components/ui/Dialog';
+import { IconButton } from '../components/ui/IconButton';
+import { Screen } from '../components/ui/Screen';
+import { Text } from '../components/ui/Text';
+import { TitleBar } from '../components/ui/TitleBar';
+import { useServices } from '../contexts/ServicesContext';
+import { useBackButton } from '../hooks/useBackButton';
+import { useAppSelector } from '../hooks/useStore';
+import type { ScreenProps } from '../navigation/routes';
+import { selectIsCapturing } from '../store/broadcastSelectors';
+
+export function SessionScreen({ navigation }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useServices();
+  const isCapturing = useAppSelector(selectIsCapturing);
+  const isSlotReady = useAppSelector(state => state.broadcast.phase.name === 'ready');
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const confirmLeave = (): void => setIsConfirmingLeave(true);
+  const leaveSession = (): void => session.leave();
+  useBackButton(confirmLeave, useIsFocused());
+
+  useEffect(() => {
+    if (isCapturing) {
+      navigation.navigate('Broadcasting');
+    }
+  }, [isCapturing, navigation]);
+
+  // The user may be waiting for their turn in Viewer or Settings.
+  useEffect(() => {
+    if (isSlotReady) {
+      navigation.popTo('Session');
+    }
+  }, [isSlotReady, navigation]);
+
+  return (
+    <Screen
+      titleBar={
+        <TitleBar title={t('session.title')}>
+          <ModeratorButton />
+          <IconButton
+            icon="settings"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </TitleBar>
+      }
+      footer={<SessionActions onLeave={isCapturing ? confirmLeave : leaveSession} />}
+    >
+      <NoticeBanner />
+      <ConnectionBanner />
+      <ShareRequestBanner />
+      <SessionSummary />
+      <ParticipantList />
+      {isConfirmingLeave && (
+        <Dialog
+          title={t('session.leaveDialog.title')}
+          confirmLabel={t('session.leave')}
+          isDestructive
+          onConfirm={leaveSession}
+          onCancel={() => setIsConfirmingLeave(false)}
+        >
+          <Text>{t(`session.leaveDialog.${isCapturing ? 'broadcastMessage' : 'message'}`)}</Text>
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
