@@ -58,6 +58,6 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runQuery(
     replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME),
-    `DROP DATABASE ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
+    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
   );
 }

@@ -38,6 +38,8 @@ export class Display {
   /** The area that slots, strokes and the viewers' picture cover. */
   readonly stage: Locator;
   readonly slots: Locator;
+  /** The names in the lobby, which shows while nobody shares. */
+  readonly participants: Locator;
 
   constructor({ page, close }: DevicePage) {
     this.page = page;
@@ -47,6 +49,7 @@ export class Display {
     this.qrCode = page.getByRole('img', { name: 'QR code to join' });
     this.stage = page.getByRole('main');
     this.slots = page.getByRole('figure');
+    this.participants = page.getByRole('list', { name: 'Participants' }).getByRole('listitem');
   }
 
   getButton(name: string | RegExp): Locator {
@@ -56,6 +59,13 @@ export class Display {
   /** The slot's box is the content rectangle of its video. */
   getSlot(senderName: string): Locator {
     return this.page.getByRole('figure', { name: senderName });
+  }
+
+  /** Returns the entry of `participantName` in the open Manage panel. */
+  getManageEntry(listName: 'Requests' | 'Sharing' | 'People', participantName: string): Locator {
+    return this.page
+      .getByRole('list', { name: listName })
+      .getByRole('listitem', { name: participantName });
   }
 
   async readCredentials(): Promise<Credentials> {

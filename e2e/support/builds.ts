@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -39,10 +39,10 @@ async function buildPage(pageName: PageName): Promise<void> {
   );
 }
 
-/** Builds the preview and the receiver into a new directory. Returns the function that deletes it. */
-export async function buildPages(): Promise<() => Promise<void>> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'chalkbeam-e2e-'));
+/** Builds the preview and the receiver into a new directory, which is deleted on exit. */
+export async function buildPages(): Promise<void> {
+  const directory = mkdtempSync(path.join(tmpdir(), 'chalkbeam-e2e-'));
+  process.once('exit', () => rmSync(directory, { recursive: true }));
   process.env.E2E_BUILD_DIRECTORY = directory;
   await Promise.all([buildPage('preview'), buildPage('receiver')]);
-  return () => rm(directory, { recursive: true });
 }

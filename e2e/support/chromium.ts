@@ -1,20 +1,10 @@
 import type { LaunchOptions } from '@playwright/test';
-import which from 'which';
 
 import { SENDER_FIELD_TRIALS } from '../../common/webrtc/mediaTuning';
+import { findChromium } from '../../kiosk/findChromium';
 
 /** Resolves to loopback in the test browser, where its pages are not a secure context. */
 export const INSECURE_HOST_NAME = 'display.test';
-
-const CHROMIUM_COMMANDS = [
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-  'google-chrome-stable',
-  'chrome',
-  '/Applications/Chromium.app/Contents/MacOS/Chromium',
-  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
-];
 
 // The flag replaces Playwright's own list, so the features that contact other hosts are repeated.
 const DISABLED_FEATURES = [
@@ -34,16 +24,6 @@ export interface ChromiumOptions {
   /** Defaults to the field trials that the phone app ships. */
   fieldTrials?: Record<string, string>;
   extraArguments?: string[];
-}
-
-export function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map(command => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
 }
 
 /** Returns the argument for `chromium.launch`. */

@@ -11,7 +11,6 @@ export interface FrameSchedulerOptions {
 export class FrameScheduler {
   private readonly frameIntervalMs: number;
   private lastChangeTime = -Infinity;
-  private lastFrameTime = -Infinity;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: FrameSchedulerOptions) {
@@ -19,12 +18,11 @@ export class FrameScheduler {
   }
 
   handleChange(): void {
-    this.lastChangeTime = performance.now();
-    const remainingMs = this.lastFrameTime + this.frameIntervalMs - this.lastChangeTime;
+    const remainingMs = this.lastChangeTime + this.frameIntervalMs - performance.now();
     if (this.options.throttlesChanges && remainingMs > 0) {
-      this.scheduleFrame(remainingMs);
+      this.setTimer(() => this.emitChange(), remainingMs);
     } else {
-      this.emitFrame();
+      this.emitChange();
     }
   }
 
@@ -32,16 +30,20 @@ export class FrameScheduler {
     clearTimeout(this.timer);
   }
 
-  private emitFrame(): void {
-    const { burstDurationMs, idleIntervalMs } = FRAME_REPEAT_SCHEDULE;
-    this.lastFrameTime = performance.now();
-    this.options.emitFrame();
-    const isInBurst = this.lastFrameTime - this.lastChangeTime < burstDurationMs;
-    this.scheduleFrame(isInBurst ? this.frameIntervalMs : idleIntervalMs);
+  private emitChange(): void {
+    this.lastChangeTime = performance.now();
+    this.emitFrame();
   }
 
-  private scheduleFrame(delayMs: number): void {
+  private emitFrame(): void {
+    const { burstDurationMs, idleIntervalMs } = FRAME_REPEAT_SCHEDULE;
+    this.options.emitFrame();
+    const isInBurst = performance.now() - this.lastChangeTime < burstDurationMs;
+    this.setTimer(() => this.emitFrame(), isInBurst ? this.frameIntervalMs : idleIntervalMs);
+  }
+
+  private setTimer(callback: () => void, delayMs: number): void {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.emitFrame(), Math.ceil(delayMs));
+    this.timer = setTimeout(callback, Math.ceil(delayMs));
   }
 }

@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'dev',
+  rootDir: '..',
+  roots: ['<rootDir>/dev'],
+};

@@ -1,0 +1,25 @@
+import { COLORS, expectColor } from '../support/pixels';
+
+import { expect, test } from './fixtures';
+
+const OUTAGES = {
+  airplane: 'airplane mode',
+  unreachable: 'an outage that the system does not report',
+};
+
+for (const [networkMode, description] of Object.entries(OUTAGES)) {
+  test(`the picture returns without a second picker after ${description}`, async ({
+    display,
+    sender,
+  }) => {
+    const slot = display.getSlot(sender.name);
+    await sender.device.runCommand('setNetwork', networkMode);
+    await sender.device.fillScreen(COLORS.green);
+    await expect(slot).toContainText('Reconnecting');
+
+    await sender.device.runCommand('setNetwork', 'online');
+
+    await expectColor(slot, COLORS.green);
+    await sender.device.expectState({ captureCount: 1, peerConnectionCount: 1 });
+  });
+}
