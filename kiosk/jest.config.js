@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'kiosk',
+  rootDir: '..',
+  roots: ['<rootDir>/kiosk'],
+};
