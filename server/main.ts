@@ -10,6 +10,7 @@ async function main(): Promise<void> {
   });
   await new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
   await server.close();
+  process.exit(0);
 }
 
 main().catch((error: Error) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import type { Config } from './config';
 import type { ServerContext } from './context';
@@ -14,6 +15,9 @@ import { SessionService } from './SessionService';
 import { connectRedisAdapter } from './sockets/redisAdapter';
 import { createSocketServer } from './sockets/socketServer';
 import { StartupError } from './StartupError';
+
+/** A phone that has lost its network never completes the WebSocket closing handshake. */
+const SOCKET_CLOSE_TIMEOUT_MS = 1000;
 
 export interface RunningServer {
   port: number;
@@ -65,7 +69,11 @@ export async function startServer(
     cleanupSteps.push(
       () => sessions.waitUntilIdle(),
       () => context.callQueue.waitUntilIdle(),
-      () => Promise.all([io.close(), app.close()]),
+      () =>
+        Promise.race([
+          Promise.all([io.close(), app.close()]),
+          delay(SOCKET_CLOSE_TIMEOUT_MS, undefined, { ref: false }),
+        ]),
       startMaintenance(context),
     );
   } catch (error) {

@@ -6,6 +6,9 @@ import { resolveClientAddress } from '../sockets/clientAddress';
 import type { Caller, DisplayHandler } from './call';
 import { type DisplayIdentity, openSession } from './openSession';
 
+/** PostgreSQL cannot store NUL or an unpaired surrogate. */
+const UNSTORABLE_CHARACTER = /[\0\p{Cs}]/u;
+
 /** Any website can open a WebSocket from a visitor's browser, and so from a private address. */
 function isCrossOrigin({ socket, context }: Caller): boolean {
   const { origin, host } = socket.handshake.headers;
@@ -50,6 +53,9 @@ async function createDisplay(
 }
 
 export const handleRegister: DisplayHandler<'register'> = async (caller, payload) => {
+  if (UNSTORABLE_CHARACTER.test(payload.receiverId ?? '')) {
+    return { error: 'invalid_payload' };
+  }
   const display =
     (await findKnownDisplay(caller, payload.displayToken ?? caller.socket.data.displayToken)) ??
     (await createDisplay(caller, payload.registrationKey));

@@ -148,7 +148,7 @@ export function setApprovalRequired(draft: Draft, approvalRequired: boolean): un
   for (const request of affectedRequests) {
     if (approvalRequired) {
       requireApproval(draft, request);
-    } else {
+    } else if (request.status === 'pending') {
       enqueueRequest(draft, request);
     }
   }

@@ -6,24 +6,20 @@ export interface Confirmation {
 }
 
 /**
- * Socket.IO spreads a packet's arguments onto the call stack, and the Redis adapter encodes an
- * acknowledgement recursively. A packet within the size limit can overflow the stack in both,
- * outside any `try` block, so this keeps only what the protocol uses.
+ * The Redis adapter encodes an acknowledgement recursively and outside any `try` block, so a deeply
+ * nested one would end the process with a stack overflow.
  */
-function trimPacket(packet: Packet): void {
-  if (packet.type === PacketType.EVENT) {
-    const [event, payload] = packet.data ?? [];
-    packet.data = [event, payload];
-  } else if (packet.type === PacketType.ACK) {
+function normalizeAcknowledgement(packet: Packet): void {
+  if (packet.type === PacketType.ACK) {
     packet.data = [{ confirmed: packet.data?.[0]?.confirmed === true } satisfies Confirmation];
   }
 }
 
-class TrimmingDecoder extends Decoder {
+class NormalizingDecoder extends Decoder {
   constructor() {
     super();
-    this.on('decoded', trimPacket);
+    this.on('decoded', normalizeAcknowledgement);
   }
 }
 
-export const parser = { Encoder, Decoder: TrimmingDecoder };
+export const parser = { Encoder, Decoder: NormalizingDecoder };
