@@ -1,7 +1,5 @@
+import { MIN_CONTENT_DURATION_MS } from '../../../common/annotation/snapshotDuration';
 import type { SnapshotInfo } from '../../../common/protocol/dataChannels';
-
-/** Longer than a pass through the app switcher. */
-const MIN_CONTENT_DURATION_MS = 3000;
 
 /**
  * Returns the snapshot that the presenter most likely wants to annotate: the newest that stayed on
