@@ -1,4 +1,4 @@
-import { expect, getListItem, openManagePanel, test } from './testing/fixtures';
+import { expect, openManagePanel, test } from './testing/fixtures';
 
 test('turns approval on with the first moderator', async ({ display, joinClient }) => {
   await joinClient();
@@ -25,7 +25,8 @@ for (const [label, status] of [
 test('changes the password when a participant is removed', async ({ display, joinClient }) => {
   const { password } = await display.readCredentials();
   await joinClient('Pupil');
-  const card = getListItem(await openManagePanel(display), 'People', 'Pupil');
+  await openManagePanel(display);
+  const card = display.getManageEntry('People', 'Pupil');
   await card.getByRole('button', { name: 'Remove' }).click();
   await card.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
   await expect(card).toBeHidden();

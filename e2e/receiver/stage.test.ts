@@ -3,7 +3,7 @@ import { darkPalette } from '../../common/theme/palettes';
 import { DEFAULT_SCREEN_SIZE } from '../support/Phone';
 import { COLORS, expectColor } from '../support/pixels';
 
-import { expect, getListItem, openManagePanel, test } from './testing/fixtures';
+import { expect, openManagePanel, test } from './testing/fixtures';
 import { MediaPeer } from './testing/MediaPeer';
 
 const GREEN_SOURCE = { ...DEFAULT_SCREEN_SIZE, color: COLORS.green };
@@ -71,8 +71,8 @@ test('swaps two slots without interrupting a video', async ({ display, startSend
     ).observe(stage, { childList: true, subtree: true });
     return nodes;
   });
-  const panel = await openManagePanel(display);
-  await getListItem(panel, 'Sharing', 'Pupil').getByRole('radio', { name: '1' }).click();
+  await openManagePanel(display);
+  await display.getManageEntry('Sharing', 'Pupil').getByRole('radio', { name: '1' }).click();
   await expect.poll(() => display.getSlot('Pupil').boundingBox()).toEqual(firstBox);
   expect(await removedNodes.jsonValue()).toEqual([]);
 });

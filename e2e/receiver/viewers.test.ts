@@ -46,7 +46,8 @@ test('keeps sending frames of a static display', async ({ startViewer }) => {
   await expect.poll(countFrames).toBeGreaterThan(20);
 });
 
-test('lowers the resolution for a third viewer', async ({ startViewer }) => {
+test('lowers the resolution for a third viewer', async ({ display, startViewer }) => {
+  await display.page.setViewportSize({ width: 1920, height: 1080 });
   const video = await startViewer();
   await expect.poll(() => readVideoProperty(video, 'videoWidth')).toBe(1920);
   await startViewer();

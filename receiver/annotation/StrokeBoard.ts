@@ -57,9 +57,8 @@ export class StrokeBoard {
       this.sendSync(authorId);
     } else if (payload.action !== 'sync') {
       this.retainStrokes(authorId, applyStrokeEdit(this.getList(authorId), payload));
-      const clearsDisplay = payload.action === 'clear' && payload.target === 'display';
-      if (clearsDisplay && this.callbacks.isModerator(authorId)) {
-        this.removeStrokes(() => true);
+      if (payload.action === 'clear' && this.callbacks.isModerator(authorId)) {
+        this.removeStrokes(otherId => otherId !== authorId);
       }
     }
   }

@@ -32,8 +32,8 @@ export class StrokeLayer {
 
   constructor() {
     this.element.className = 'stroke-layer';
-    this.element.hidden = true;
     this.element.append(this.cache.context.canvas, this.activeContext.canvas);
+    this.scheduleRender();
   }
 
   setAspectRatio(content: Size): void {
@@ -88,7 +88,7 @@ export class StrokeLayer {
   /** Returns the canvases to draw, up to date also in a hidden tab, which has no animation frames. */
   getRenderedCanvases(): HTMLCanvasElement[] {
     this.render();
-    return this.element.hidden ? [] : [this.cache.context.canvas, this.activeContext.canvas];
+    return [this.cache.context.canvas, this.activeContext.canvas].filter(({ hidden }) => !hidden);
   }
 
   private addLabel(authorName: string): HTMLElement {
@@ -112,11 +112,15 @@ export class StrokeLayer {
     }
     this.isDirty = false;
     // Even an empty canvas would be blended over each video frame.
-    this.element.hidden = this.cache.isEmpty && this.activeStrokes.size === 0;
+    this.cache.context.canvas.hidden = this.cache.isEmpty;
+    this.activeContext.canvas.hidden = this.activeStrokes.size === 0;
     this.cache.repaintDirtyTiles();
-    if (this.element.hidden) {
-      return;
+    if (this.activeStrokes.size > 0) {
+      this.drawActiveStrokes();
     }
+  }
+
+  private drawActiveStrokes(): void {
     this.activeContext.clearRect(0, 0, this.size.width, this.size.height);
     for (const { stroke, label } of this.activeStrokes.values()) {
       if (!this.cache.hasStroke(stroke)) {

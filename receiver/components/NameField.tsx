@@ -1,6 +1,6 @@
 import { type KeyboardEvent, type ReactNode, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoPencilOutline } from 'react-icons/io5';
+import { IoCreateOutline } from 'react-icons/io5';
 import * as v from 'valibot';
 
 import { nameSchema } from '../../common/protocol/fields';
@@ -43,6 +43,7 @@ export function NameField(): ReactNode {
             aria-invalid={!result.success}
             aria-describedby={result.success ? undefined : errorId}
             dir="auto"
+            placeholder={name}
             enterKeyHint="done"
             spellCheck={false}
             value={draft}
@@ -50,7 +51,7 @@ export function NameField(): ReactNode {
             onKeyDown={handleKeyDown}
             onBlur={saveName}
           />
-          <IoPencilOutline aria-hidden />
+          <IoCreateOutline aria-hidden />
         </label>
       </h1>
       {!result.success && (

@@ -54,6 +54,13 @@ test('keeps an older picture that has strokes', () => {
   expect(listIds()).toHaveLength(11);
 });
 
+test('keeps an older picture that stayed for three seconds', () => {
+  const { history, listIds, firstId } = createHistory();
+  [1000, 2000, 3000].forEach(sampledAt => history.addSample(createSample(0), sampledAt));
+  addTenSlides(history);
+  expect(listIds()).toContain(firstId);
+});
+
 test('a minor change under strokes makes a new snapshot', () => {
   const { history, annotatedIds, listIds, firstId } = createHistory();
   annotatedIds.add(firstId);

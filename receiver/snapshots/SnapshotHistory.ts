@@ -1,12 +1,15 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import type { Size } from '../../common/annotation/coordinates';
+import { MIN_CONTENT_DURATION_MS } from '../../common/annotation/snapshotDuration';
 import type { SnapshotInfo } from '../../common/protocol/dataChannels';
 
 import { countChangedCells, type Fingerprint } from './fingerprint';
 
 export const SAMPLE_INTERVAL_MS = 1000;
 const RECENT_SNAPSHOT_COUNT = 10;
+// Kept in addition, because ten seconds of scrolling would otherwise evict every slide.
+const LASTING_SNAPSHOT_COUNT = 5;
 
 // A blinking caret or the status bar's clock changes no more cells than this.
 const MAX_MINOR_CHANGE_CELLS = 16;
@@ -52,9 +55,13 @@ export class SnapshotHistory {
       ...this.snapshots.filter(snapshot => snapshot !== earlier),
       { backgroundId, sample, appearedAt: sampledAt, durationMs: 0 },
     ];
-    const firstRecentIndex = snapshots.length - RECENT_SNAPSHOT_COUNT;
+    const lasting = snapshots.filter(({ durationMs }) => durationMs >= MIN_CONTENT_DURATION_MS);
+    const retained = [
+      ...snapshots.slice(-RECENT_SNAPSHOT_COUNT),
+      ...lasting.slice(-LASTING_SNAPSHOT_COUNT),
+    ];
     this.snapshots = snapshots.filter(
-      (snapshot, index) => index >= firstRecentIndex || this.hasStrokes(snapshot.backgroundId),
+      snapshot => retained.includes(snapshot) || this.hasStrokes(snapshot.backgroundId),
     );
   }
 

@@ -150,6 +150,7 @@ svg {
   margin: auto;
   padding: 1.5rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 .message-page img {

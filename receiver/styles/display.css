@@ -3,6 +3,12 @@
   font-size: max(13px, min(1.25vw, 1.85vh));
 }
 
+@media (orientation: portrait) {
+  :root {
+    font-size: max(13px, 1.4vw);
+  }
+}
+
 /* The bar's height is constant, so strokes stay in position when a share starts or ends. */
 .display-page {
   position: fixed;

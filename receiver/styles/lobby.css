@@ -50,7 +50,7 @@
 }
 
 .name-field h1 {
-  font-size: min(3.25rem, 3.25vw);
+  font-size: min(3rem, 3vw);
 }
 
 .name-field label {
@@ -69,7 +69,8 @@
 }
 
 .name-field input[aria-invalid='true'] {
-  outline-color: var(--danger);
+  min-width: 20rem;
+  outline: 0.15rem solid var(--danger);
 }
 
 .name-field svg {
@@ -122,7 +123,12 @@
 
 @media (orientation: portrait) {
   .lobby {
-    grid-template: 1fr auto auto / minmax(0, 1fr);
+    grid-template: 1fr 1fr auto / minmax(0, 1fr);
+  }
+
+  .qr-code {
+    width: 27rem;
+    margin: 0 auto auto;
   }
 
   .lobby .digits output {

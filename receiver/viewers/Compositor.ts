@@ -6,6 +6,9 @@ import { createCanvasContext, resizeCanvas, scaleToLongerSide } from '../stage/m
 import type { Scene } from './Scene';
 import type { ViewerQuality } from './viewerPolicy';
 
+// On a slow computer viewers get fewer frames, so that the display itself stays responsive.
+const MAX_MAIN_THREAD_FRACTION = 1 / 3;
+
 /** Turns `scene` into the one video stream that all viewers receive. */
 export class Compositor {
   private readonly context = createCanvasContext({ alpha: false });
@@ -14,13 +17,16 @@ export class Compositor {
     type: 'module',
   });
 
-  private longerSide = 0;
   private sceneInputs: unknown[] = [];
   private changedAt = 0;
   private drawnAt = 0;
 
-  constructor(private readonly scene: Scene) {
+  constructor(
+    private readonly scene: Scene,
+    private readonly getQuality: () => ViewerQuality,
+  ) {
     this.timer.addEventListener('message', () => this.handleTick());
+    this.timer.postMessage(0);
   }
 
   addTrackTo(peerConnection: RTCPeerConnection): void {
@@ -28,11 +34,6 @@ export class Compositor {
       track.contentHint = 'detail';
       peerConnection.addTrack(track, this.stream);
     }
-  }
-
-  setQuality({ longerSide, frameRate }: ViewerQuality): void {
-    this.longerSide = longerSide;
-    this.timer.postMessage(1000 / frameRate);
   }
 
   /** Sends a frame at once, and more at the full rate, so that a new viewer's picture sharpens. */
@@ -58,11 +59,19 @@ export class Compositor {
     if (now - this.changedAt < burstDurationMs || now - this.drawnAt >= idleIntervalMs) {
       this.drawFrame();
     }
+    const drawTimeMs = performance.now() - now;
+    const intervalMs = Math.max(
+      1000 / this.getQuality().frameRate,
+      drawTimeMs / MAX_MAIN_THREAD_FRACTION,
+    );
+    this.timer.postMessage(Math.min(intervalMs - drawTimeMs, idleIntervalMs));
   }
 
   private drawFrame(): void {
     const { canvas } = this.context;
-    const size = scaleToLongerSide(this.scene.getSize(), this.longerSide);
+    const sceneSize = this.scene.getSize();
+    const nativeLength = Math.max(sceneSize.width, sceneSize.height) * window.devicePixelRatio;
+    const size = scaleToLongerSide(sceneSize, Math.min(nativeLength, this.getQuality().longerSide));
     if (size.width !== canvas.width || size.height !== canvas.height) {
       resizeCanvas(this.context, size);
     }

@@ -45,8 +45,7 @@ export class ViewerRegistry {
       this.compositor?.dispose();
       this.compositor = null;
     } else {
-      this.compositor ??= new Compositor(this.scene);
-      this.compositor.setQuality(getViewerQuality(viewerCount));
+      this.compositor ??= new Compositor(this.scene, () => getViewerQuality(this.viewerCount));
     }
   }
 }

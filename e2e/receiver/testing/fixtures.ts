@@ -65,7 +65,3 @@ export async function openManagePanel(display: Display): Promise<Locator> {
   await display.getButton('Manage').click();
   return display.page.getByRole('complementary', { name: 'Manage session' });
 }
-
-export function getListItem(panel: Locator, listName: string, name: string): Locator {
-  return panel.getByRole('list', { name: listName }).getByRole('listitem', { name });
-}
