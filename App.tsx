@@ -24,6 +24,7 @@ export function createApp(device: DeviceServices): ComponentType {
   const i18n = createI18n();
   const services = createAppServices(device);
   const store = createAppStore(services, i18n.t);
+  const { PickerHost } = device.screenCapture;
 
   return function App(): ReactNode {
     return (
@@ -34,6 +35,7 @@ export function createApp(device: DeviceServices): ComponentType {
               <SafeAreaProvider>
                 <KeyboardProvider>
                   <AppContent />
+                  <PickerHost />
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
