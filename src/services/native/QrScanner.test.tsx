@@ -26,7 +26,7 @@ test('reports only the decoded codes of a frame on iOS', () => {
 
 test('reports only the decoded codes of a frame on Android', () => {
   const onScan = jest.fn();
-  const { result } = renderHook(() => useAndroidQrOutput({ onScan, onError: jest.fn() }));
+  const { result } = renderHook(() => useAndroidQrOutput(onScan));
 
   result.current.onBarcodeScanned([{ rawValue: undefined }, { rawValue: 'pairing URL' }]);
 

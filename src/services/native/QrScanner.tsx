@@ -7,7 +7,7 @@ import { appState } from './appState';
 import { useQrOutput } from './useQrOutput';
 
 export function QrScanner({ onScan, onError, style }: QrScannerProps): ReactElement {
-  const output = useQrOutput({ onScan, onError });
+  const output = useQrOutput(onScan);
   const [isForeground, setIsForeground] = useState(true);
 
   useEffect(() => appState.subscribe(setIsForeground), []);

@@ -4,16 +4,12 @@ import {
   useBarcodeScannerOutput,
 } from 'react-native-vision-camera-barcode-scanner';
 
-import type { QrOutputOptions } from './useQrOutput';
-
 // A new array on each render would reconfigure the camera.
 const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
 
-export function useQrOutput({ onScan, onError }: QrOutputOptions): CameraOutput {
+export function useQrOutput(onScan: (text: string) => void): CameraOutput {
   return useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
-    // A code on a display across the room covers too few pixels at preview resolution.
-    outputResolution: 'full',
     onBarcodeScanned(barcodes) {
       for (const { rawValue } of barcodes) {
         if (rawValue) {
@@ -21,6 +17,7 @@ export function useQrOutput({ onScan, onError }: QrOutputOptions): CameraOutput 
         }
       }
     },
-    onError,
+    // Called for a single frame, so scanning continues.
+    onError: error => console.warn('Cannot decode a camera frame', error),
   });
 }

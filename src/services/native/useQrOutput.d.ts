@@ -1,8 +1,4 @@
 import type { CameraOutput } from 'react-native-vision-camera';
 
-import type { QrScannerProps } from '../DeviceServices';
-
-export type QrOutputOptions = Pick<QrScannerProps, 'onScan' | 'onError'>;
-
-/** Returns a camera output that decodes QR codes. */
-export function useQrOutput(options: QrOutputOptions): CameraOutput;
+/** Returns a camera output that calls `onScan` with each QR code that it decodes. */
+export function useQrOutput(onScan: (text: string) => void): CameraOutput;

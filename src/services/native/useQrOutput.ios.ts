@@ -5,12 +5,10 @@ import {
   useObjectOutput,
 } from 'react-native-vision-camera';
 
-import type { QrOutputOptions } from './useQrOutput';
-
 // A new array on each render would reconfigure the camera.
 const OBJECT_TYPES: ScannedObjectType[] = ['qr'];
 
-export function useQrOutput({ onScan }: QrOutputOptions): CameraOutput {
+export function useQrOutput(onScan: (text: string) => void): CameraOutput {
   return useObjectOutput({
     types: OBJECT_TYPES,
     onObjectsScanned(objects) {
