@@ -22,7 +22,7 @@ interface CodeOrigin {
   pairingToken?: string;
 }
 
-interface ConnectForm {
+export interface ConnectForm {
   control: Control<JoinFormValues>;
   joinFlow: JoinFlow;
   error: JoinError | null;

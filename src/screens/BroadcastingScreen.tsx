@@ -36,6 +36,12 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
           <ModeratorButton />
         </TitleBar>
       }
+      banners={
+        <>
+          <NoticeBanner />
+          <ConnectionBanner mediaStatus={linkStatus} />
+        </>
+      }
       footer={
         <>
           <ButtonRow>
@@ -62,8 +68,6 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
         </>
       }
     >
-      <NoticeBanner />
-      <ConnectionBanner mediaStatus={linkStatus} />
       <BroadcastClock />
       <Card>
         <Row

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DigitsField } from '../components/connect/DigitsField';
+import { CredentialFields } from '../components/connect/CredentialFields';
 import { JoinErrorBanner } from '../components/connect/JoinErrorBanner';
 import { OtherServerDialog } from '../components/connect/OtherServerDialog';
 import { RecentDisplayList } from '../components/connect/RecentDisplayList';
@@ -16,7 +16,6 @@ import { TitleBar } from '../components/ui/TitleBar';
 import { useConnectForm } from '../hooks/useConnectForm';
 import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
-import { getServerHost } from '../services/session/serverAddress';
 import { selectIsOnline } from '../store/environmentSlice';
 
 export function ConnectScreen({ navigation }: ScreenProps): ReactNode {
@@ -24,15 +23,12 @@ export function ConnectScreen({ navigation }: ScreenProps): ReactNode {
   const isOnline = useAppSelector(selectIsOnline);
   const isJoining = useAppSelector(state => state.session.status === 'connecting');
   const form = useConnectForm();
-  const serverNote = form.otherServerUrl
-    ? t('connect.server', { host: getServerHost(form.otherServerUrl) })
-    : undefined;
   const openSettings = (): void => navigation.navigate('Settings');
 
   return (
     <Screen
       titleBar={
-        <TitleBar title={t('common.appName')}>
+        <TitleBar title={t('common.appName')} hasLogo>
           <IconButton icon="settings" label={t('settings.title')} onPress={openSettings} />
         </TitleBar>
       }
@@ -69,13 +65,7 @@ export function ConnectScreen({ navigation }: ScreenProps): ReactNode {
         </Text>
         <Text color="textMuted">{t('connect.subtitle')}</Text>
       </View>
-      <DigitsField
-        control={form.control}
-        name="code"
-        note={serverNote}
-        onSubmit={form.focusPassword}
-      />
-      <DigitsField control={form.control} name="password" onSubmit={form.submitForm} />
+      <CredentialFields form={form} />
       {form.error && <JoinErrorBanner error={form.error} />}
       {form.isServerMissing && (
         <Banner

@@ -55,11 +55,15 @@ export function SessionScreen({ navigation }: ScreenProps): ReactNode {
           />
         </TitleBar>
       }
+      banners={
+        <>
+          <NoticeBanner />
+          <ConnectionBanner />
+          <ShareRequestBanner />
+        </>
+      }
       footer={<SessionActions onLeave={isCapturing ? confirmLeave : leaveSession} />}
     >
-      <NoticeBanner />
-      <ConnectionBanner />
-      <ShareRequestBanner />
       <SessionSummary />
       <ParticipantList />
       {isConfirmingLeave && (

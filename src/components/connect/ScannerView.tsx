@@ -86,8 +86,8 @@ const styles = StyleSheet.create({
     backgroundColor: darkPalette.surface,
   },
   guide: {
-    width: 200,
-    height: 200,
+    width: 176,
+    height: 176,
     borderWidth: 3,
     borderRadius: radius.card,
     borderColor: darkPalette.text,

@@ -65,7 +65,7 @@ function ParticipantRow({ participant, isOwn = false }: ParticipantRowProps): Re
       subtitle={details.filter(Boolean).join(' · ')}
     >
       {role === 'moderator' && <Badge label={t('roles.moderator')} tone="accent" />}
-      {isOwn && <Icon name="pencil" color="textMuted" size={18} />}
+      {isOwn && <Icon name="create" color="textMuted" />}
     </Row>
   );
 }

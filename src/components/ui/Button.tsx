@@ -59,6 +59,7 @@ export function Button({
         styles.button,
         styles[variant],
         !isCompact && styles.fullSize,
+        !isCompact && variant === 'primary' && styles.wide,
         isBlocking && styles.blocked,
       ]}
     >
@@ -85,7 +86,7 @@ export function ButtonRow({ children }: PropsWithChildren): ReactNode {
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', gap: space[2] },
+    row: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space[2] },
     button: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -94,7 +95,8 @@ const buildStyles = (palette: Palette) =>
       paddingVertical: space[2],
       borderRadius: radius.full,
     },
-    fullSize: { minHeight: 52, flexGrow: 1 },
+    fullSize: { minWidth: 104, minHeight: 52, flexGrow: 1 },
+    wide: { flexGrow: 4 },
     blocked: { pointerEvents: 'none' },
     label: { flexShrink: 1 },
     primary: { backgroundColor: palette.accent },

@@ -34,7 +34,7 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {children}
+      <View style={styles.accessories}>{children}</View>
     </View>
   );
 }
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   },
   // Below this width the row's actions wrap onto a second line.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  accessories: { flexDirection: 'row', alignItems: 'center', gap: space[2] },
   valueRow: { minHeight: 44 },
   value: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   empty: { padding: space[4] },

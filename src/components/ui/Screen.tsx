@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,8 @@ import { contentColumn, space } from '../../styles/tokens';
 
 interface ScreenProps extends PropsWithChildren {
   titleBar: ReactNode;
+  /** Stay in view when the content is scrolled. */
+  banners?: ReactNode;
   /** The actions, which stay within thumb reach and above the keyboard. The primary one is last. */
   footer?: ReactNode;
 }
@@ -24,7 +26,7 @@ export function ScreenArea({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function Screen({ titleBar, footer, children }: ScreenProps): ReactNode {
+export function Screen({ titleBar, banners, footer, children }: ScreenProps): ReactNode {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
@@ -32,6 +34,9 @@ export function Screen({ titleBar, footer, children }: ScreenProps): ReactNode {
   return (
     <ScreenArea>
       <View style={contentColumn}>{titleBar}</View>
+      <ScrollView style={styles.bannerArea} contentContainerStyle={styles.banners}>
+        {banners}
+      </ScrollView>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + space[8]}
         keyboardShouldPersistTaps="handled"
@@ -56,6 +61,13 @@ export function Screen({ titleBar, footer, children }: ScreenProps): ReactNode {
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     area: { flex: 1, backgroundColor: palette.background },
+    bannerArea: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+    banners: {
+      ...contentColumn,
+      gap: space[2],
+      paddingHorizontal: space[4],
+      paddingBottom: space[1],
+    },
     content: {
       ...contentColumn,
       flexGrow: 1,

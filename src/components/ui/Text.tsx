@@ -24,7 +24,7 @@ export function Text({
       style={[
         textVariants[variant],
         { color: palette[color] },
-        isCentered && styles.centered,
+        isCentered ? styles.centered : styles.leading,
         style,
       ]}
       {...props}
@@ -33,5 +33,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // Without this, a right-to-left name would move away from its icon and subtitle.
+  leading: { textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

@@ -29,7 +29,7 @@ export function isPermittedServerUrl(serverUrl: string): boolean {
 /** Turns a typed or pasted address into an origin. Its issue messages are `invalid` and `insecure`. */
 export const serverAddressSchema = v.pipe(
   v.string(),
-  v.transform(text => parseHttpUrl(text.normalize('NFKC').trim())?.origin),
+  v.transform(text => parseHttpUrl(text.normalize('NFKC').replaceAll('。', '.').trim())?.origin),
   v.string('invalid'),
   v.check(isPermittedServerUrl, 'insecure'),
 );

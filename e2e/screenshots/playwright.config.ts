@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from '../support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  testMatch: '*.screenshots.ts',
+  timeout: 240_000,
+});
