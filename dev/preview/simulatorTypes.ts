@@ -44,6 +44,7 @@ export interface DeviceState {
   /** In physical pixels, in the current orientation. */
   screenSize: Size;
   network: NetworkMode;
+  ipAddress: string;
   cameraSource: CameraSource;
   permissions: Record<PermissionName, PermissionStatus>;
   hasRequestedLocalNetwork: boolean;
@@ -82,6 +83,8 @@ export interface PhoneSimulator {
   /** The browser's own objects behind `peerConnectionCount`, for reading stats. */
   getPeerConnections(): RTCPeerConnection[];
   setNetwork(network: NetworkMode): void;
+  /** Reports a new address to the app. It cuts no connection. */
+  setIpAddress(ipAddress: string): void;
   setCameraSource(cameraSource: CameraSource): void;
   setPermission(name: PermissionName, status: PermissionStatus): void;
   openLink(link: string): void;

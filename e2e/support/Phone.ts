@@ -155,12 +155,13 @@ export async function openPhone(browser: Browser, options: PhoneOptions): Promis
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
-    storageState: {
-      cookies: [],
-      origins: [{ origin: getPreviewUrl(options), localStorage: createStorageEntries(options) }],
-    },
     ...options.contextOptions,
   });
+  await devicePage.page.addInitScript(entries => {
+    if (location.protocol !== 'about:' && localStorage.length === 0) {
+      entries.forEach(({ name, value }) => localStorage.setItem(name, value));
+    }
+  }, createStorageEntries(options));
   const phone = new Phone(devicePage, options);
   await phone.launchApp();
   return phone;

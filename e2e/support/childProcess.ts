@@ -27,13 +27,13 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Runs a script from `entries/`, and waits for its first IPC message. */
+/** Runs a script in `entries/` or at an absolute path, and waits for its first IPC message. */
 export async function startChild(
   entryName: string,
   { env, commandPrefix = [] }: ChildOptions,
 ): Promise<RunningChild> {
   const [command = process.execPath, ...prefixArguments] = [...commandPrefix, process.execPath];
-  const entryPath = path.join(__dirname, 'entries', entryName);
+  const entryPath = path.resolve(__dirname, 'entries', entryName);
   const child = spawn(command, [...prefixArguments, '--import', 'tsx', entryPath], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...env },

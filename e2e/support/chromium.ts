@@ -8,7 +8,6 @@ export const INSECURE_HOST_NAME = 'display.test';
 
 // The flag replaces Playwright's own list, so the features that contact other hosts are repeated.
 const DISABLED_FEATURES = [
-  'WebRtcHideLocalIpsWithMdns',
   'AimEnabled',
   'AutofillServerCommunication',
   'HttpsFirstBalancedModeAutoEnable',
@@ -18,24 +17,33 @@ const DISABLED_FEATURES = [
   'OptimizationHints',
   'PaintHolding',
   'PreconnectToSearch',
+  // Each window would preload the address bar's popups in a renderer process of their own.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
 ];
 
 export interface ChromiumOptions {
   /** Defaults to the field trials that the phone app ships. */
   fieldTrials?: Record<string, string>;
+  /** Signals mDNS names instead of local addresses, as a display's browser does by default. */
+  hidesLocalAddresses?: boolean;
   extraArguments?: string[];
 }
 
 /** Returns the argument for `chromium.launch`. */
 export function getLaunchOptions({
   fieldTrials = SENDER_FIELD_TRIALS,
+  hidesLocalAddresses = false,
   extraArguments = [],
 }: ChromiumOptions = {}): LaunchOptions {
+  const disabledFeatures = hidesLocalAddresses
+    ? DISABLED_FEATURES
+    : [...DISABLED_FEATURES, 'WebRtcHideLocalIpsWithMdns'];
   return {
     executablePath: findChromium(),
     args: [
       `--force-fieldtrials=${Object.entries(fieldTrials).flat().join('/')}`,
-      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      `--disable-features=${disabledFeatures.join(',')}`,
       `--host-resolver-rules=MAP ${INSECURE_HOST_NAME} 127.0.0.1`,
       '--allow-loopback-in-peer-connection',
       '--disable-background-networking',

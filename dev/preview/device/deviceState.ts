@@ -12,6 +12,7 @@ let state: DeviceState = {
   foregroundApp: 'chalkbeam',
   screenSize: { width: 1080, height: 2340 },
   network: launchOptions.network,
+  ipAddress: '127.0.0.1',
   cameraSource: { type: 'blank' },
   permissions: { camera: launchOptions.camera, notifications: 'granted' },
   hasRequestedLocalNetwork: false,

@@ -25,6 +25,7 @@ export const phoneSimulator: PhoneSimulator = {
   setCodecOrder: codecOrder => updateDeviceState({ codecOrder }),
   getPeerConnections,
   setNetwork: network => updateDeviceState({ network }),
+  setIpAddress: ipAddress => updateDeviceState({ ipAddress }),
   setCameraSource: cameraSource => updateDeviceState({ cameraSource }),
   setPermission,
   openLink,

@@ -2,16 +2,17 @@ import type { NetworkMonitor, NetworkStatus } from '../../../src/services/Device
 import { getDeviceState, watchDeviceState } from '../device/deviceState';
 import type { DeviceState } from '../simulatorTypes';
 
-const WIFI_STATUS: NetworkStatus = { isConnected: true, type: 'wifi', ipAddress: '127.0.0.1' };
-const OFFLINE_STATUS: NetworkStatus = { isConnected: false, type: 'none', ipAddress: null };
+function selectIpAddress(state: DeviceState): string | null {
+  return state.network === 'airplane' ? null : state.ipAddress;
+}
 
-function selectStatus(state: DeviceState): NetworkStatus {
-  return state.network === 'airplane' ? OFFLINE_STATUS : WIFI_STATUS;
+function createStatus(ipAddress: string | null): NetworkStatus {
+  return { isConnected: ipAddress !== null, type: ipAddress ? 'wifi' : 'none', ipAddress };
 }
 
 export const network: NetworkMonitor = {
   subscribe(listener) {
-    listener(selectStatus(getDeviceState()));
-    return watchDeviceState(selectStatus, listener);
+    listener(createStatus(selectIpAddress(getDeviceState())));
+    return watchDeviceState(selectIpAddress, ipAddress => listener(createStatus(ipAddress)));
   },
 };

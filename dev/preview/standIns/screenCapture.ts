@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import type {
   ScreenCapture,
   ScreenCaptureOptions,
@@ -19,6 +21,17 @@ const PICKER = {
 const isIos = launchOptions.platform === 'ios';
 const systemStops = new Emitter();
 const unreleasedCaptures = new Set<ScreenCapture>();
+let isPickerHostMounted = false;
+
+function PickerHost(): null {
+  useEffect(() => {
+    isPickerHostMounted = true;
+    return () => {
+      isPickerHostMounted = false;
+    };
+  }, []);
+  return null;
+}
 
 export function stopCapture(): void {
   systemStops.emit();
@@ -54,6 +67,9 @@ function openCapture(
 }
 
 async function startCapture(options: ScreenCaptureOptions): Promise<ScreenCapture | null> {
+  if (!isPickerHostMounted) {
+    throw new Error('PickerHost must be mounted before startCapture is called.');
+  }
   const { abortSignal } = options;
   const choice = abortSignal.aborted ? null : await showSystemDialog(PICKER, abortSignal);
   if (choice === 'Share sample screen') {
@@ -74,6 +90,6 @@ async function startCapture(options: ScreenCaptureOptions): Promise<ScreenCaptur
 export const screenCapture: ScreenCaptureService = {
   canPreventAutoLock: !isIos,
   reportsPickerCancel: !isIos,
-  PickerHost: () => null,
+  PickerHost,
   startCapture,
 };
