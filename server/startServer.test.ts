@@ -8,7 +8,7 @@ const servers = [];
 afterEach(() => Promise.all(servers.splice(0).map(server => server.stop())));
 
 async function startTestServer(environment = {}) {
-  const server = new TestServer({ DATABASE_URL: database.getUrl(), ...environment });
+  const server = new TestServer({ DATABASE_URL: database.url, ...environment });
   servers.push(server);
   await server.start();
   return server;

@@ -34,7 +34,7 @@ export async function startServer(
   const app = createHttpApp(config);
   const logger = app.log;
   const pool = createPool(config.databaseUrl, logger);
-  const io = createSocketServer(app.server);
+  const io = createSocketServer(app.server, logger);
   const sessions = new SessionService({ instanceId, config, logger, pool, io });
   const context: ServerContext = {
     instanceId,

@@ -44,9 +44,9 @@ beforeEach(async () => {
   databaseProxies = createList(2, () => new TcpProxy());
   await Promise.all(databaseProxies.map(proxy => proxy.start(database.getAddress())));
   servers = databaseProxies.map(
-    ({ port }) =>
+    proxy =>
       new TestServer({
-        DATABASE_URL: database.getUrl({ host: '127.0.0.1', port }),
+        DATABASE_URL: database.getProxiedUrl(proxy),
         REDIS_URL: `redis://127.0.0.1:${redisProxy.port}`,
       }),
   );

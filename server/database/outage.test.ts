@@ -14,7 +14,7 @@ beforeEach(async () => {
   proxy = new TcpProxy();
   await proxy.start(database.getAddress());
   server = new TestServer({
-    DATABASE_URL: database.getUrl({ host: '127.0.0.1', port: proxy.port }),
+    DATABASE_URL: database.getProxiedUrl(proxy),
   });
   await server.start();
   ({ display, phone } = await openSession(server));

@@ -6,7 +6,7 @@ import { setUpDatabase, TestServer } from '../testing/TestServer';
 
 const database = setUpDatabase();
 const server = new TestServer({
-  DATABASE_URL: database.getUrl(),
+  DATABASE_URL: database.url,
   SERVER_SECRET: fixture.serverSecret,
 });
 

@@ -102,6 +102,17 @@ describe('limits per socket', () => {
     await waitUntil(async () => expect(await phone.sendSignal('offer', OFFER)).toEqual({}));
   });
 
+  test('close a socket that stops reading', async () => {
+    const { display, phone } = await openSession(server);
+    const webSocket = display.socket.io.engine.transport.ws;
+    webSocket.pause();
+    await runInParallel(150, () =>
+      phone.sendSignal('offer', { ...OFFER, sdp: 'x'.repeat(127 * 1024) }),
+    );
+    webSocket.resume();
+    await waitUntil(() => expect(phone.state.displayConnected).toBe(false));
+  });
+
   test('close the socket on a message above 128 KiB', async () => {
     const { phone } = await openSession(server);
     expect(await phone.sendSignal('offer', { ...OFFER, sdp: 'x'.repeat(127 * 1024) })).toEqual({});

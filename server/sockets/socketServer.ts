@@ -1,3 +1,4 @@
+import type { FastifyBaseLogger } from 'fastify';
 import type { Server as HttpServer } from 'node:http';
 import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
 
@@ -8,6 +9,7 @@ import { parser } from './parser';
 
 const PING_INTERVAL_MS = 4000;
 const PING_TIMEOUT_MS = 4000;
+const MAX_UNSENT_CHARACTERS = 4 * 1024 * 1024;
 
 export interface Membership {
   sessionId: string;
@@ -24,8 +26,23 @@ interface SocketData {
 
 export type ClientSocket = Socket<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketData>;
 
-export function createSocketServer(httpServer: HttpServer): Server {
-  return new Server(httpServer, {
+/** A client that stops reading but keeps sending pongs could otherwise exhaust the memory. */
+function limitSendBuffer(connection: ClientSocket['conn'], logger: FastifyBaseLogger): void {
+  let unsentCharacterCount = 0;
+  connection.on('flush', () => {
+    unsentCharacterCount = 0;
+  });
+  connection.on('packetCreate', ({ data = '' }: { data?: string }) => {
+    unsentCharacterCount += data.length;
+    if (unsentCharacterCount > MAX_UNSENT_CHARACTERS) {
+      logger.warn('Closing a socket whose send buffer is full');
+      connection.close(true);
+    }
+  });
+}
+
+export function createSocketServer(httpServer: HttpServer, logger: FastifyBaseLogger): Server {
+  const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
     parser,
@@ -33,6 +50,8 @@ export function createSocketServer(httpServer: HttpServer): Server {
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
   });
+  io.engine.on('connection', connection => limitSendBuffer(connection, logger));
+  return io;
 }
 
 /** Makes this instance's clients reconnect, which gives each of them the current state. */

@@ -1,48 +1,43 @@
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
 import { Client } from 'pg';
+
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDevelopmentDatabaseUrl,
+  replaceDatabaseName,
+  runQuery,
+} from '../../dev/database';
 
 const TIMESTAMP = /(?<=At": )\d+/g;
 
-function createClient(database) {
-  return new Client({ database, user: process.env.PGUSER ?? userInfo().username });
-}
-
-async function runQuery(database, text, values?) {
-  const client = createClient(database);
-  await client.connect();
-  try {
-    return (await client.query(text, values)).rows;
-  } finally {
-    await client.end();
-  }
-}
-
-/** A throwaway database on the server that the `PG*` variables name. */
+/** A throwaway database beside the development database. */
 export class TestDatabase {
-  name = `chalkbeam_test_${randomBytes(6).toString('hex')}`;
+  url = replaceDatabaseName(
+    getDevelopmentDatabaseUrl(),
+    `chalkbeam_test_${randomBytes(6).toString('hex')}`,
+  );
 
   create() {
-    return runQuery('postgres', `CREATE DATABASE ${this.name}`);
+    return createDatabaseIfMissing(this.url);
   }
 
   drop() {
-    return runQuery('postgres', `DROP DATABASE ${this.name} WITH (FORCE)`);
+    return dropDatabase(this.url);
   }
 
-  query(text, values?) {
-    return runQuery(this.name, text, values);
+  query(sql, values?) {
+    return runQuery(this.url, sql, values);
   }
 
   /** Returns the options for `net.connect`. */
   getAddress() {
-    const { host, port } = createClient(this.name);
+    const { host, port } = new Client(this.url);
     return host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   }
 
-  getUrl(overrides = {}) {
-    const { host, port, user } = createClient(this.name);
-    return `postgres:///${this.name}?${new URLSearchParams({ host, port, user, ...overrides })}`;
+  getProxiedUrl(proxy) {
+    return Object.assign(new URL(this.url), { host: `127.0.0.1:${proxy.port}`, search: '' }).href;
   }
 
   /** Moves every time in the stored session back, as if `durationMs` had passed. */

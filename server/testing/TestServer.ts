@@ -68,7 +68,7 @@ export function setUpDatabase() {
 
 export function setUpServer(environment = {}) {
   const database = setUpDatabase();
-  const server = new TestServer({ DATABASE_URL: database.getUrl(), ...environment });
+  const server = new TestServer({ DATABASE_URL: database.url, ...environment });
   beforeAll(() => server.start());
   afterAll(() => server.stop());
   return { server, database };
