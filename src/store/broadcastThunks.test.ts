@@ -11,6 +11,8 @@ beforeEach(async () => {
   app.session.emit('status', 'joined');
 });
 
+afterEach(() => jest.useRealTimers());
+
 function enterPhase(phase) {
   app.store.dispatch(setBroadcastPhase(phase));
 }
@@ -55,6 +57,21 @@ test('keeps a new request when the cancellation of the previous one is confirmed
   enterPhase({ name: 'requesting' });
   receiveSignal('decision', { status: 'cancelled', slot: 0 });
   expect(getOutcome()).toEqual({ phase: 'requesting', notice: null });
+});
+
+test('opens the picker when the server still holds the previous slot', async () => {
+  app.session.emit('participants', [{ deviceId: app.store.getState().device.id, slot: 1 }]);
+  await app.store.dispatch(requestBroadcast());
+  expect(getOutcome().phase).toBe('picking');
+});
+
+test('repeats a report that failed while the database was down', async () => {
+  jest.useFakeTimers();
+  app.session.applySignal.mockResolvedValueOnce({ error: 'unavailable' });
+  enterPhase(LIVE);
+  await jest.runAllTimersAsync();
+  const expectedSignal = { type: 'slot', payload: { action: 'set-state', state: 'live' } };
+  expect(app.session.applySignal.mock.calls).toEqual([[expectedSignal], [expectedSignal]]);
 });
 
 describe('after a resume', () => {

@@ -1,8 +1,9 @@
 import { NO_SLOT } from '../../common/protocol/session';
-import type { DecisionNotice, ShareEndNotice } from '../../common/protocol/signals';
+import type { AppliedSignal, DecisionNotice, ShareEndNotice } from '../../common/protocol/signals';
+import type { Unaddressed } from '../services/session/SessionConnection';
 import { isCallFailure } from '../services/session/SignalingClient';
 
-import { selectIsCapturing } from './broadcastSelectors';
+import { selectIsCapturing, selectSlotState } from './broadcastSelectors';
 import {
   addPrivateView,
   type PrivateView,
@@ -11,8 +12,10 @@ import {
   setLinkStatus,
 } from './broadcastSlice';
 import { dismissNotice, type Notice, showNotice } from './noticeSlice';
-import { selectOwnParticipant } from './sessionSelectors';
-import type { AppThunk } from './types';
+import { selectHasSlot } from './sessionSelectors';
+import type { AppThunk, RootState } from './types';
+
+const REPORT_RETRY_DELAY_MS = 2000;
 
 export function requestBroadcast(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { session }) => {
@@ -22,8 +25,14 @@ export function requestBroadcast(): AppThunk<Promise<void>> {
     dispatch(dismissNotice());
     dispatch(setBroadcastPhase({ name: 'requesting' }));
     const response = await session.applySignal({ type: 'request', payload: { action: 'create' } });
-    if (isCallFailure(response) && getState().broadcast.phase.name === 'requesting') {
+    if (getState().broadcast.phase.name !== 'requesting') {
+      return;
+    }
+    if (isCallFailure(response)) {
       dispatch(releaseBroadcast('requestFailed'));
+    } else {
+      // The server sends no decision when it still holds this phone's previous slot or request.
+      dispatch(selectHasSlot(getState()) ? openPicker() : setBroadcastPhase({ name: 'waiting' }));
     }
   };
 }
@@ -51,15 +60,30 @@ export function releaseBroadcast(notice?: Notice): AppThunk {
 
 /** Ends the broadcast or its request, and frees the slot. */
 export function stopBroadcast(notice?: Notice): AppThunk {
-  return (dispatch, getState, { session }) => {
-    const state = getState();
-    const hasShare = selectIsCapturing(state) || selectOwnParticipant(state)?.sharing;
-    void session.applySignal(
-      hasShare
-        ? { type: 'end', payload: { deviceId: state.device.id } }
-        : { type: 'request', payload: { action: 'cancel' } },
-    );
+  return dispatch => {
     dispatch(releaseBroadcast(notice));
+    void dispatch(reportShareState());
+  };
+}
+
+function selectShareSignal(state: RootState): Unaddressed<AppliedSignal> | null {
+  if (state.broadcast.phase.name === 'idle') {
+    return selectHasSlot(state)
+      ? { type: 'end', payload: { deviceId: state.device.id } }
+      : { type: 'request', payload: { action: 'cancel' } };
+  }
+  const slotState = selectSlotState(state);
+  return slotState && { type: 'slot', payload: { action: 'set-state', state: slotState } };
+}
+
+/** Tells the server where this phone's share stands, and repeats that while its database is down. */
+export function reportShareState(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { session }) => {
+    const signal = selectShareSignal(getState());
+    const response = signal && (await session.applySignal(signal));
+    if (response && isCallFailure(response) && response.error === 'unavailable') {
+      setTimeout(() => dispatch(reportShareState()), REPORT_RETRY_DELAY_MS);
+    }
   };
 }
 
@@ -109,7 +133,7 @@ export function reconcileBroadcast(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const phase = state.broadcast.phase.name;
-    const hasSlot = (selectOwnParticipant(state)?.slot ?? NO_SLOT) !== NO_SLOT;
+    const hasSlot = selectHasSlot(state);
     const hasRequest = state.session.shared?.requests.some(
       ({ deviceId }) => deviceId === state.device.id,
     );

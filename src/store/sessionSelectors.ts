@@ -12,6 +12,10 @@ export function selectOwnParticipant(state: RootState): Participant | undefined 
   return selectParticipant(state, state.device.id);
 }
 
+export function selectHasSlot(state: RootState): boolean {
+  return (selectOwnParticipant(state)?.slot ?? NO_SLOT) !== NO_SLOT;
+}
+
 export const selectSlotHolders = createSelector(
   (state: RootState) => state.session.participants,
   participants =>

@@ -9,6 +9,7 @@ import {
   selectNeedsWakeLock,
   selectSlotState,
 } from './broadcastSelectors';
+import { reportShareState } from './broadcastThunks';
 import { selectChannelName } from './sessionSelectors';
 import type { AppStore, RootState } from './types';
 
@@ -52,15 +53,15 @@ function createNotification(
 
 /** Applies the state to the services. It runs outside React, so it also works in the background. */
 export function startStateEffects(store: AppStore, services: AppServices, t: TFunction): void {
-  const { broadcaster, device, session } = services;
+  const { broadcaster, device } = services;
 
   observeState(store, selectIsVideoEnabled, isEnabled => broadcaster.setVideoEnabled(isEnabled));
 
   observeState(store, selectNeedsWakeLock, isEnabled => device.wakeLock.setEnabled(isEnabled));
 
-  observeState(store, selectSlotState, state => {
-    if (state) {
-      void session.applySignal({ type: 'slot', payload: { action: 'set-state', state } });
+  observeState(store, selectSlotState, slotState => {
+    if (slotState) {
+      void store.dispatch(reportShareState());
     }
   });
 
