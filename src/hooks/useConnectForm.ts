@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -46,6 +47,7 @@ function findApplicableError(progress: JoinProgress, values: JoinFormValues): Jo
 
 export function useConnectForm(): ConnectForm {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const joinFlow = useJoinDisplay();
   const usualServerUrl = useServerUrl();
   const isOnline = useAppSelector(selectIsOnline);
@@ -64,8 +66,9 @@ export function useConnectForm(): ConnectForm {
       setValue('code', code, { shouldValidate: true });
       setValue('password', password, { shouldValidate: true });
       dispatch(setPendingLink(null));
+      navigation.dispatch(StackActions.popTo('Connect'));
     }
-  }, [pendingLink, setValue, dispatch]);
+  }, [pendingLink, setValue, dispatch, navigation]);
 
   const values = watch();
   const origin = lastOrigin?.code === values.code ? lastOrigin : null;
