@@ -7,10 +7,10 @@ import { createWorkletsPlugin } from './workletsPlugin.mts';
 const root = import.meta.dirname;
 const EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.json'];
 
-export default defineConfig(({ mode }) => ({
+export default defineConfig({
   root,
   plugins: [createWorkletsPlugin(), react()],
-  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  define: { global: 'globalThis', __DEV__: false },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     // The `.web.*` files are the libraries' own browser builds. The app has none.
@@ -24,4 +24,4 @@ export default defineConfig(({ mode }) => ({
       input: [path.join(root, 'index.html'), path.join(root, 'phone.html')],
     },
   },
-}));
+});

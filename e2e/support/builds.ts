@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { PROJECT_DIRECTORY } from './paths';
@@ -10,6 +11,10 @@ const VITE_CONFIG_PATHS = {
   preview: 'dev/preview/vite.config.mts',
   receiver: 'receiver/vite.config.mts',
 };
+
+const BUILD_LOCK_MESSAGE = 'Found another Vite build process';
+const BUILD_LOCK_TIMEOUT_MS = 120_000;
+const MAX_RETRY_DELAY_MS = 2000;
 
 type PageName = keyof typeof VITE_CONFIG_PATHS;
 
@@ -26,7 +31,7 @@ export function getBuildDirectory(pageName: PageName): string {
   return path.join(getSetupVariable('E2E_BUILD_DIRECTORY'), pageName);
 }
 
-async function buildPage(pageName: PageName): Promise<void> {
+async function runViteBuild(pageName: PageName): Promise<void> {
   await promisify(execFile)(
     process.execPath,
     [
@@ -37,6 +42,21 @@ async function buildPage(pageName: PageName): Promise<void> {
     ],
     { cwd: PROJECT_DIRECTORY },
   );
+}
+
+/** Vite runs one build of a page at a time, so this waits for that of a concurrent test run. */
+async function buildPage(pageName: PageName): Promise<void> {
+  const deadline = Date.now() + BUILD_LOCK_TIMEOUT_MS;
+  while (true) {
+    try {
+      return await runViteBuild(pageName);
+    } catch (error) {
+      if (!String(error).includes(BUILD_LOCK_MESSAGE) || Date.now() > deadline) {
+        throw error;
+      }
+      await sleep(Math.random() * MAX_RETRY_DELAY_MS);
+    }
+  }
 }
 
 /** Builds the preview and the receiver into a new directory, which is deleted on exit. */
