@@ -13,6 +13,14 @@ test("an eraser spares other authors' strokes", async ({ display, joinClient }) 
   await expectColor(display.stage, COLORS.green);
 });
 
+test('an eraser changes nothing where its author has no ink', async ({ display, joinClient }) => {
+  const [first, second] = [await joinClient(), await joinClient()];
+  await first.drawStroke();
+  await second.drawStroke({ tool: 'eraser' });
+  await second.requestSync();
+  await expectColor(display.stage, COLORS.red);
+});
+
 test('undoing an eraser brings the ink back', async ({ display, joinClient }) => {
   const client = await joinClient();
   await client.drawStroke();

@@ -1,4 +1,6 @@
+import { MAX_VIEWER_CONNECTIONS } from '../../common/protocol/limits';
 import { darkPalette } from '../../common/theme/palettes';
+import { FRAME_REPEAT_SCHEDULE } from '../../common/webrtc/mediaTuning';
 import {
   captureImage,
   COLORS,
@@ -9,8 +11,8 @@ import {
 
 import { expect, test } from './testing/fixtures';
 
-function readVideoProperty(video, name) {
-  return video.evaluate((element, key) => element[key], name);
+function readVideoWidth(video) {
+  return video.evaluate(element => element.videoWidth);
 }
 
 test('sends viewers the slots and strokes of the stage', async ({
@@ -39,20 +41,40 @@ test('leaves the password and the QR code out of the picture', async ({ startVie
 
 test('keeps sending frames of a static display', async ({ startViewer }) => {
   const video = await startViewer();
-  await expect.poll(() => readVideoProperty(video, 'videoWidth')).toBeGreaterThan(0);
-  // The burst that follows the connection has about 15 frames.
-  const countFrames = () =>
-    video.evaluate(element => element.getVideoPlaybackQuality().totalVideoFrames);
-  await expect.poll(countFrames).toBeGreaterThan(20);
+  const waitForFrame = () =>
+    video.evaluate(element => new Promise(resolve => element.requestVideoFrameCallback(resolve)));
+  const firstFrameTime = await waitForFrame();
+  await expect
+    .poll(waitForFrame)
+    .toBeGreaterThan(firstFrameTime + 2 * FRAME_REPEAT_SCHEDULE.burstDurationMs);
+});
+
+test('answers the viewer above the limit with viewer_limit', async ({
+  display,
+  createClient,
+  peerPage,
+}) => {
+  const credentials = await display.readCredentials();
+  const sdp = await peerPage.evaluate(async () => {
+    const offer = await new RTCPeerConnection().createOffer({ offerToReceiveVideo: true });
+    return offer.sdp;
+  });
+  const clients = Array.from({ length: MAX_VIEWER_CONNECTIONS + 1 }, () => createClient());
+  for (const client of clients) {
+    await client.joinSession(credentials);
+    await client.sendSignal('offer', { connectionId: 'first', connectionType: 'viewer', sdp });
+  }
+  const listErrors = () => clients.map(({ signals }) => signals[0]?.payload.error);
+  await expect.poll(listErrors).toEqual([...Array(MAX_VIEWER_CONNECTIONS), 'viewer_limit']);
 });
 
 test('lowers the resolution for a third viewer', async ({ display, startViewer }) => {
   await display.page.setViewportSize({ width: 1920, height: 1080 });
   const video = await startViewer();
-  await expect.poll(() => readVideoProperty(video, 'videoWidth')).toBe(1920);
+  await expect.poll(() => readVideoWidth(video)).toBe(1920);
   await startViewer();
   await startViewer();
-  await expect.poll(() => readVideoProperty(video, 'videoWidth')).toBe(1280);
+  await expect.poll(() => readVideoWidth(video)).toBe(1280);
 });
 
 test('runs no worker once senders and viewers are gone', async ({

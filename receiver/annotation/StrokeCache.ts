@@ -25,9 +25,15 @@ function groupStrokes(strokes: AuthoredStroke[]): AuthoredStroke[][] {
   return groups;
 }
 
+function clipToTile(context: CanvasRenderingContext2D, { x, y }: Tile): void {
+  context.beginPath();
+  context.rect(x, y, TILE_SIZE, TILE_SIZE);
+  context.clip();
+}
+
 /**
  * The finished strokes and the erasers of all authors, on one canvas. New ink is drawn on top.
- * An eraser or an undo repaints only the tiles that it touches, from the strokes that cross them.
+ * An eraser or an undo repaints at most the tiles that it touches.
  */
 export class StrokeCache {
   readonly context = createCanvasContext();
@@ -57,9 +63,11 @@ export class StrokeCache {
   }
 
   putStroke(stroke: AuthoredStroke): void {
-    const isNewInk = stroke.tool !== 'eraser' && !this.hasStroke(stroke);
+    const isNew = !this.hasStroke(stroke);
     const changedTiles = this.index.putStroke(stroke);
-    if (isNewInk) {
+    if (stroke.tool === 'eraser') {
+      changedTiles.forEach(tile => this.eraseInTile(tile, stroke));
+    } else if (isNew) {
       drawStroke(this.context, stroke, this.index.size);
     } else {
       changedTiles.forEach(tile => this.dirtyTiles.add(tile));
@@ -75,12 +83,30 @@ export class StrokeCache {
     this.dirtyTiles.clear();
   }
 
+  /** Needs a repaint only where the author's ink shares `tile` with that of others. */
+  private eraseInTile(tile: Tile, eraser: AuthoredStroke): void {
+    const strokes = this.index.getTileStrokes(tile);
+    const inkAuthorIds = new Set(
+      strokes.filter(({ tool }) => tool !== 'eraser').map(({ authorId }) => authorId),
+    );
+    if (!inkAuthorIds.has(eraser.authorId)) {
+      return;
+    }
+    const topStroke = strokes.at(-1);
+    if (inkAuthorIds.size === 1 && topStroke?.id === eraser.id) {
+      this.context.save();
+      clipToTile(this.context, tile);
+      drawStroke(this.context, topStroke, this.index.size);
+      this.context.restore();
+    } else {
+      this.dirtyTiles.add(tile);
+    }
+  }
+
   private repaintTile(tile: Tile): void {
     const { context, scratch } = this;
     context.save();
-    context.beginPath();
-    context.rect(tile.x, tile.y, TILE_SIZE, TILE_SIZE);
-    context.clip();
+    clipToTile(context, tile);
     context.clearRect(tile.x, tile.y, TILE_SIZE, TILE_SIZE);
     scratch.setTransform(1, 0, 0, 1, -tile.x, -tile.y);
     for (const group of groupStrokes(this.index.getTileStrokes(tile))) {

@@ -11,12 +11,13 @@ export function Pointer(): ReactNode {
   const { t } = useTranslation();
   const pointer = useReceiverSelector(state => state.stage.pointer);
   const controller = useReceiverSelector(selectController);
+  const mapsToScreen = useReceiverSelector(state => state.stage.screenShare.status === 'live');
   if (!pointer || !controller) {
     return null;
   }
   const position = { '--x': pointer.x, '--y': pointer.y } as CSSProperties;
   return (
-    <div style={position}>
+    <div className={mapsToScreen ? 'screen-area' : undefined} style={position}>
       <svg
         role="img"
         aria-label={t('stage.pointer', { name: controller.displayName })}

@@ -28,6 +28,13 @@ async function createSample(frame: VideoFrame): Promise<Sample> {
 }
 
 self.addEventListener('message', async ({ data: frame }: MessageEvent<VideoFrame>) => {
-  const sample = await createSample(frame);
-  self.postMessage(sample, { transfer: [sample.jpeg] });
+  try {
+    const sample = await createSample(frame);
+    self.postMessage(sample, { transfer: [sample.jpeg] });
+  } catch (error) {
+    // The page sends the next frame only after a reply.
+    frame.close();
+    self.postMessage(null);
+    reportError(error);
+  }
 });

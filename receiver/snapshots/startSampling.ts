@@ -12,8 +12,10 @@ export function startSampling(
   // Null while the worker is idle. Queued frames would exhaust a hardware decoder's buffers.
   let sampledAt: number | null = null;
 
-  worker.addEventListener('message', ({ data: sample }: MessageEvent<Sample>) => {
-    history.addSample(sample, sampledAt ?? performance.now());
+  worker.addEventListener('message', ({ data: sample }: MessageEvent<Sample | null>) => {
+    if (sample && sampledAt !== null) {
+      history.addSample(sample, sampledAt);
+    }
     sampledAt = null;
   });
 

@@ -22,6 +22,11 @@
   pointer-events: none;
 }
 
+.screen-area {
+  position: fixed;
+  inset: 0;
+}
+
 .stage figcaption {
   display: flex;
   align-items: center;
