@@ -22,7 +22,7 @@ async function exposeCommands(page: Page, origin: string): Promise<void> {
   // The default delay blocks the process for 10 ms after each call.
   robotjs.setMouseDelay(0);
   const injector = new PointerInjector(robotjs, process.platform);
-  const receiverWindow = new ReceiverWindow(page);
+  const receiverWindow = await ReceiverWindow.attachTo(page);
 
   await page.exposeBinding(KIOSK_BINDING_NAME, async ({ frame }, payload: unknown) => {
     if (frame !== page.mainFrame() || new URL(frame.url()).origin !== origin) {
@@ -33,9 +33,9 @@ async function exposeCommands(page: Page, origin: string): Promise<void> {
       case 'inject-pointer':
         return injector.injectEvent(command.event);
       case 'raise-window':
-        return receiverWindow.raise();
+        return receiverWindow.raiseWindow();
       case 'restore-window':
-        return receiverWindow.restore();
+        return receiverWindow.restoreWindow();
     }
   });
 
