@@ -51,7 +51,7 @@ export interface PeerConnection extends NegotiablePeerConnection {
   addTransceiver(kind: 'video', init: { direction: 'sendonly' | 'recvonly' }): VideoTransceiver;
   createDataChannel(
     label: string,
-    init?: { ordered: boolean; maxRetransmits: number },
+    init: { ordered: boolean; maxRetransmits?: number },
   ): DataChannel;
   getStats(): Promise<StatsReport>;
 }

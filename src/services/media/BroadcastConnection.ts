@@ -84,7 +84,8 @@ export class BroadcastConnection {
     transceiver.setCodecPreferences(
       selectCodecPreferences(webRtc.getSenderCodecs(), this.qualityState.codecs),
     );
-    onSnapshotChannel(peerConnection.createDataChannel(SNAPSHOT_CHANNEL_LABEL));
+    // Without options, a channel is unordered on iOS.
+    onSnapshotChannel(peerConnection.createDataChannel(SNAPSHOT_CHANNEL_LABEL, { ordered: true }));
 
     const transport: Transport = {
       sender: transceiver.sender,
@@ -106,6 +107,8 @@ export class BroadcastConnection {
   private handleStatus(status: LinkStatus): void {
     if (status === 'connected' && this.transport) {
       this.transport.isNegotiated = true;
+      // A sample that spans an outage would look like a stalled encoder.
+      this.transport.lastReading = null;
       void this.queueSenderUpdate();
     }
     this.options.onStatus(status);
@@ -163,7 +166,7 @@ export class BroadcastConnection {
     const { quality, codecs } = this.qualityState;
     this.qualityState = updateQualityState(this.qualityState, sample);
     if (this.qualityState.codecs !== codecs) {
-      void this.link.replacePeerConnection();
+      this.link.replacePeerConnection();
     } else if (this.qualityState.quality !== quality) {
       void this.queueSenderUpdate();
     }

@@ -1,36 +1,27 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { IceServer } from '../../../common/protocol/calls';
-import { OFFER_TIMEOUT_MS } from '../../../common/protocol/limits';
-import type { AnswerError, ConnectionType } from '../../../common/protocol/negotiation';
+import type { AnswerError } from '../../../common/protocol/negotiation';
 import type { SignalMessage } from '../../../common/protocol/signals';
-import { Negotiation } from '../../../common/webrtc/Negotiation';
-import type { PeerConnectionState } from '../../../common/webrtc/peerConnection';
-import type { SessionConnection } from '../session/SessionConnection';
 import { isCallFailure } from '../session/SignalingClient';
-import type { PeerConnection, StatsReport, WebRtcService } from '../webRtcTypes';
+import type { StatsReport } from '../webRtcTypes';
 
-import { findStats } from './statsReport';
+import {
+  type AttemptOptions,
+  type AttemptProgress,
+  ConnectionAttempt,
+  POLL_INTERVAL_MS,
+} from './ConnectionAttempt';
 
-const POLL_INTERVAL_MS = 500;
 const PATH_TIMEOUT_MS = 10_000;
+/** How long the server may stay silent after a stall before its socket counts as dead too. */
+const SIGNALING_TIMEOUT_MS = 2000;
 
 /** The last two follow `PATH_TIMEOUT_MS` without a media path. Attempts continue in both. */
 export type LinkStatus =
   'connecting' | 'connected' | 'blocked_without_relay' | 'blocked_with_relay';
 
-export interface MediaDependencies {
-  session: SessionConnection;
-  webRtc: WebRtcService;
-}
+export type MediaDependencies = Pick<AttemptOptions, 'session' | 'webRtc'>;
 
-interface MediaLinkOptions extends MediaDependencies {
-  connectionType: ConnectionType;
-  /** How long a connected path may deliver nothing before it is replaced. */
-  stallTimeoutMs: number;
-  /** Adds the transceivers and data channels to each new peer connection. */
-  configurePeerConnection(peerConnection: PeerConnection): void;
-  transformAnswer?(sdp: string): string;
+interface MediaLinkOptions extends AttemptOptions {
   onStatus(status: LinkStatus): void;
   /** Called at every poll while the path is connected. */
   onStats(report: StatsReport): void;
@@ -38,147 +29,107 @@ interface MediaLinkOptions extends MediaDependencies {
   onRefusal?(error: AnswerError): void;
 }
 
-interface Attempt {
-  connectionId: string;
-  peerConnection: PeerConnection;
-  negotiation: Negotiation;
-  hasRelay: boolean;
-  receivedByteCount: number;
-  /** Counted down by each poll, so that a suspended app does not time out. */
-  remainingMs: number;
-}
-
-/**
- * Keeps one peer connection to the receiver working by replacing it when it fails. ICE takes 5 s or
- * more to report a dead path, so a stall is detected from stats instead.
- */
+/** Keeps one peer connection to the receiver working, by replacing it when it fails. */
 export class MediaLink {
-  private attempt: Attempt | null = null;
+  private attempt: ConnectionAttempt | null = null;
   private status: LinkStatus = 'connecting';
   private outageDurationMs = 0;
-  private replacement: 'none' | 'due' | 'in_progress' = 'none';
-  private isClosed = false;
-  private readonly pollTimer = setInterval(() => this.pollStats(), POLL_INTERVAL_MS);
+  /** Whether `attempt` is to be replaced once the server answers `ice-config`. */
+  private replacement: 'none' | 'unless_recovered' | 'required' = 'none';
+  /** Null unless an `ice-config` call is pending. */
+  private pendingCallAgeMs: number | null = null;
+  private readonly pollTimer = setInterval(() => this.pollAttempt(), POLL_INTERVAL_MS);
 
   constructor(private readonly options: MediaLinkOptions) {
     options.session.on('signal', this.handleSignal, this);
     options.session.on('mediaPathChanged', this.replacePeerConnection, this);
     options.session.on('signalingRestored', this.handleSignalingRestored, this);
-    void this.replacePeerConnection();
+    this.replacePeerConnection();
   }
 
   /** The current peer connection keeps running until the server has answered `ice-config`. */
-  async replacePeerConnection(): Promise<void> {
-    if (this.replacement === 'in_progress') {
-      return;
-    }
-    this.replacement = 'in_progress';
-    const response = await this.options.session.sendCall('ice-config', {});
-    this.replacement = isCallFailure(response) ? 'due' : 'none';
-    if (!isCallFailure(response) && !this.isClosed) {
-      this.startAttempt(response.iceServers);
-    }
+  replacePeerConnection(): void {
+    this.replacement = 'required';
+    void this.startDueReplacement();
   }
 
   close(): void {
     const { session } = this.options;
-    this.isClosed = true;
+    this.replacement = 'none';
     clearInterval(this.pollTimer);
     session.off('signal', this.handleSignal, this);
     session.off('mediaPathChanged', this.replacePeerConnection, this);
     session.off('signalingRestored', this.handleSignalingRestored, this);
     if (this.attempt) {
-      const { connectionId, negotiation } = this.attempt;
+      const { connectionId } = this.attempt;
       session.relaySignal({ type: 'ice', payload: { connectionId, closed: true } });
-      negotiation.close();
+      this.attempt.close();
       this.attempt = null;
     }
   }
 
-  private startAttempt(iceServers: IceServer[]): void {
-    const { session, webRtc, connectionType } = this.options;
-    this.attempt?.negotiation.close();
-    this.markDisconnected();
-
-    const connectionId = createUuid();
-    const hasRelay = iceServers.some(({ credential }) => credential !== undefined);
-    const peerConnection = webRtc.createPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
-    const negotiation = new Negotiation({
-      sendDescription: sdp =>
-        session.relaySignal({ type: 'offer', payload: { connectionId, connectionType, sdp } }),
-      sendCandidate: candidate =>
-        session.relaySignal({ type: 'ice', payload: { connectionId, candidate } }),
-      onStateChange: state => this.handleStateChange(state),
-    });
-    this.attempt = {
-      connectionId,
-      peerConnection,
-      negotiation,
-      hasRelay,
-      receivedByteCount: 0,
-      remainingMs: OFFER_TIMEOUT_MS,
-    };
-    this.options.configurePeerConnection(peerConnection);
-    negotiation.sendOffer(peerConnection).catch(deferToTimeout);
+  private needsReplacement(): boolean {
+    return this.replacement !== 'none';
   }
 
-  private handleSignal({ type, payload }: SignalMessage): void {
-    const { attempt, options } = this;
-    if ((type !== 'answer' && type !== 'ice') || payload.connectionId !== attempt?.connectionId) {
+  private async startDueReplacement(): Promise<void> {
+    if (!this.needsReplacement() || this.pendingCallAgeMs !== null) {
       return;
     }
-    if ('sdp' in payload) {
-      attempt.remainingMs = PATH_TIMEOUT_MS;
-      const sdp = options.transformAnswer?.(payload.sdp) ?? payload.sdp;
-      attempt.negotiation.applyAnswer(sdp).catch(deferToTimeout);
-    } else if ('candidate' in payload) {
-      attempt.negotiation.addRemoteCandidate(payload.candidate);
-    } else if ('error' in payload) {
-      options.onRefusal?.(payload.error);
-    } else {
-      attempt.remainingMs = 0;
+    this.pendingCallAgeMs = 0;
+    const response = await this.options.session.sendCall('ice-config', {});
+    this.pendingCallAgeMs = null;
+    if (!isCallFailure(response) && this.needsReplacement()) {
+      this.replacement = 'none';
+      this.startAttempt(response.iceServers);
     }
   }
 
-  private handleStateChange(state: PeerConnectionState): void {
-    if (state === 'connected') {
-      this.markConnected();
-    }
+  private startAttempt(iceServers: IceServer[]): void {
+    this.attempt?.close();
+    this.markDisconnected();
+    this.attempt = new ConnectionAttempt(this.options, {
+      iceServers,
+      // A second attempt starts before the user is warned. Later ones leave time for a slow path.
+      connectTimeoutMs: this.status === 'connecting' ? PATH_TIMEOUT_MS / 2 : PATH_TIMEOUT_MS,
+      onConnect: () => this.markConnected(),
+      onRefusal: error => {
+        // A refused offer says nothing about the media path.
+        this.outageDurationMs = 0;
+        this.options.onRefusal?.(error);
+      },
+    });
+  }
+
+  private handleSignal(message: SignalMessage): void {
+    this.attempt?.handleSignal(message);
   }
 
   private handleSignalingRestored(): void {
     if (this.status !== 'connected') {
-      // The outage so far says nothing about the media path.
+      // The offer may have been lost, and the outage so far says nothing about the media path.
       this.outageDurationMs = 0;
       this.setStatus('connecting');
+      this.markExpired();
     }
-    if (this.status !== 'connected' || this.replacement === 'due') {
-      void this.replacePeerConnection();
-    }
+    void this.startDueReplacement();
   }
 
-  private async pollStats(): Promise<void> {
+  private async pollAttempt(): Promise<void> {
     const { attempt } = this;
-    const report = await attempt?.peerConnection.getStats().catch(() => new Map());
-    if (attempt && report && attempt === this.attempt) {
-      this.checkProgress(attempt, report);
+    const progress = await attempt?.pollProgress();
+    if (attempt && progress && attempt === this.attempt) {
+      this.handleProgress(progress, attempt.hasRelay);
     }
-    if (this.replacement === 'due' && !this.isClosed) {
-      await this.replacePeerConnection();
-    }
+    await this.startDueReplacement();
   }
 
-  private checkProgress(attempt: Attempt, report: StatsReport): void {
-    const { bytesReceived = 0 } = findStats(report, 'transport');
-    const isConnected = attempt.peerConnection.connectionState === 'connected';
-    attempt.remainingMs -= POLL_INTERVAL_MS;
-    if (isConnected && bytesReceived > attempt.receivedByteCount) {
-      attempt.receivedByteCount = bytesReceived;
-      attempt.remainingMs = this.options.stallTimeoutMs;
+  private handleProgress({ state, report }: AttemptProgress, hasRelay: boolean): void {
+    if (state === 'receiving') {
       this.markConnected();
-    } else if (attempt.remainingMs <= 0) {
-      this.markDisconnected();
-      void this.replacePeerConnection();
+    } else if (state === 'expired') {
+      this.markExpired();
+      this.checkSignaling();
     }
 
     if (this.status === 'connected') {
@@ -187,13 +138,36 @@ export class MediaLink {
     }
     this.outageDurationMs += POLL_INTERVAL_MS;
     if (this.outageDurationMs >= PATH_TIMEOUT_MS) {
-      this.setStatus(attempt.hasRelay ? 'blocked_with_relay' : 'blocked_without_relay');
+      this.setStatus(hasRelay ? 'blocked_with_relay' : 'blocked_without_relay');
+    }
+  }
+
+  /**
+   * iOS reports no network change to an app in the background, where a broadcasting app usually
+   * is, and the socket's heartbeat takes up to 8 s to notice one.
+   */
+  private checkSignaling(): void {
+    if (this.pendingCallAgeMs !== null) {
+      this.pendingCallAgeMs += POLL_INTERVAL_MS;
+      if (this.pendingCallAgeMs === SIGNALING_TIMEOUT_MS) {
+        this.options.session.reconnectNow();
+      }
     }
   }
 
   private markConnected(): void {
     this.outageDurationMs = 0;
+    if (this.replacement === 'unless_recovered') {
+      this.replacement = 'none';
+    }
     this.setStatus('connected');
+  }
+
+  private markExpired(): void {
+    if (this.replacement === 'none') {
+      this.replacement = 'unless_recovered';
+    }
+    this.markDisconnected();
   }
 
   private markDisconnected(): void {
@@ -208,8 +182,4 @@ export class MediaLink {
       this.options.onStatus(status);
     }
   }
-}
-
-function deferToTimeout(): void {
-  // An attempt whose negotiation failed never connects, so its timeout replaces it.
 }

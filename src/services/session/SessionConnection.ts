@@ -54,6 +54,10 @@ export class SessionConnection extends EventEmitter<SessionEvents> {
     // iOS refuses connections to the local network while its permission prompt is open.
     client.enableConnectRetry();
     const response = await client.enterSession('join', payload);
+    if (client !== this.client) {
+      // A later join has replaced this one, whose timeout must not end the new session.
+      return UNREACHABLE;
+    }
     if (isCallFailure(response)) {
       this.disconnect('idle');
     } else {

@@ -93,6 +93,8 @@ export class SignalingClient {
   /** No callback runs after this call. */
   close(): void {
     this.socket.off();
+    // A call made after the heartbeat expired is buffered, and would fail only at its timeout.
+    this.socket.sendBuffer = [];
     this.socket.disconnect();
   }
 
