@@ -27,11 +27,12 @@ function isScreenMoving(sample: MediaSample): boolean {
   return (sample.capturedFrameCount * 1000) / sample.intervalMs >= MIN_MOVING_FRAMES_PER_SECOND;
 }
 
+export function fitsBandwidth(sample: MediaSample, quality: Quality): boolean {
+  return sample.availableBitsPerSecond >= MIN_BITS_PER_SECOND[quality];
+}
+
 function lacksBandwidth(sample: MediaSample, quality: Quality): boolean {
-  return (
-    sample.availableBitsPerSecond < MIN_BITS_PER_SECOND[quality] ||
-    sample.lossRatio > CONGESTED_LOSS_RATIO
-  );
+  return !fitsBandwidth(sample, quality) || sample.lossRatio > CONGESTED_LOSS_RATIO;
 }
 
 function isCodecStalled(sample: MediaSample): boolean {
@@ -52,8 +53,12 @@ function getCodecLoad(sample: MediaSample, quality: Quality): number {
 }
 
 function hasHeadroom(sample: MediaSample, quality: Quality, higherQuality: Quality): boolean {
-  const sideRatio =
-    QUALITY_PRESETS[higherQuality].shorterSidePixels / QUALITY_PRESETS[quality].shorterSidePixels;
+  const { shorterSidePixels } = QUALITY_PRESETS[quality];
+  const higherSidePixels = Math.min(
+    QUALITY_PRESETS[higherQuality].shorterSidePixels,
+    sample.sourceShorterSidePixels,
+  );
+  const sideRatio = Math.max(1, higherSidePixels / shorterSidePixels);
   return (
     sample.availableBitsPerSecond >= MIN_BITS_PER_SECOND[higherQuality] * HEADROOM_FACTOR &&
     sample.lossRatio <= CONGESTED_LOSS_RATIO &&

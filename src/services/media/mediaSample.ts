@@ -2,7 +2,7 @@ import type { DecoderStats } from '../../../common/protocol/dataChannels';
 import type { StatsReport } from '../webRtcTypes';
 
 import { classifyRoute, type Route } from './route';
-import { findStats, getStatsById } from './statsReport';
+import { findSelectedPair, findStats, getStatsById } from './statsReport';
 
 /** The cumulative stats of a broadcast connection at one time. */
 export interface StatsReading {
@@ -18,6 +18,8 @@ export interface MediaSample {
   /** The MIME subtype, such as `AV1`. */
   codec: string;
   isHardwareEncoder: boolean;
+  /** The shorter side of the captured frames, before the encoder scales them. */
+  sourceShorterSidePixels: number;
   frameWidth: number;
   frameHeight: number;
   bitsPerSecond: number;
@@ -43,8 +45,11 @@ export function createMediaSample(previous: StatsReading, current: StatsReading)
   const { report } = current;
   const intervalMs = Math.max(1, current.timeMs - previous.timeMs);
   const outbound = findStats(report, 'outbound-rtp');
-  const { selectedCandidatePairId } = findStats(report, 'transport');
-  const pair = getStatsById(report, 'candidate-pair', selectedCandidatePairId);
+  const source = findStats(report, 'media-source');
+  const pair = findSelectedPair(report);
+  // libwebrtc omits the estimate before it has one, and for a moment when bandwidth collapses.
+  const estimate =
+    pair.availableOutgoingBitrate ?? findSelectedPair(previous.report).availableOutgoingBitrate;
 
   return {
     intervalMs,
@@ -54,10 +59,11 @@ export function createMediaSample(previous: StatsReading, current: StatsReading)
     ),
     codec: getStatsById(report, 'codec', outbound.codecId).mimeType?.replace('video/', '') ?? '',
     isHardwareEncoder: outbound.powerEfficientEncoder ?? false,
+    sourceShorterSidePixels: Math.min(source.width ?? 0, source.height ?? 0),
     frameWidth: outbound.frameWidth ?? 0,
     frameHeight: outbound.frameHeight ?? 0,
     bitsPerSecond: (getOutboundIncrease('bytesSent') * 8 * 1000) / intervalMs,
-    availableBitsPerSecond: pair.availableOutgoingBitrate ?? Number.MAX_SAFE_INTEGER,
+    availableBitsPerSecond: estimate ?? Number.MAX_SAFE_INTEGER,
     roundTripMs: (pair.currentRoundTripTime ?? 0) * 1000,
     lossRatio: findStats(report, 'remote-inbound-rtp').fractionLost ?? 0,
     capturedFrameCount: getIncrease(reading => findStats(reading.report, 'media-source').frames),

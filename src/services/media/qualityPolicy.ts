@@ -1,20 +1,23 @@
 import { QUALITIES, type Quality } from '../qualityPresets';
 import type { VideoCodec } from '../webRtcTypes';
 
-import { classifyCondition, type MediaCondition } from './mediaCondition';
+import { classifyCondition, fitsBandwidth, type MediaCondition } from './mediaCondition';
 import type { MediaSample } from './mediaSample';
 
-/** How long each condition has to last before the policy acts on it. */
-const REACTION_DELAYS_MS: Record<MediaCondition, number> = {
+type Trend = Exclude<MediaCondition, 'steady'>;
+
+/** How long each trend has to last before the policy acts on it. */
+const REACTION_DELAYS_MS: Record<Trend, number> = {
   congested: 1500,
   stalled: 3000,
   overloaded: 4000,
-  underused: 5000,
-  steady: Infinity,
+  underused: 4000,
 };
+/** A longer sample spans a suspension of the app, and must not decide anything by itself. */
+const MAX_SAMPLE_WEIGHT_MS = 1000;
 /** A step down this soon after a step up doubles the delay before the next step up. */
 const FAILED_STEP_UP_WINDOW_MS = 15_000;
-const MAX_STEP_UP_BACKOFF = 16;
+const MAX_STEP_UP_BACKOFF = 32;
 
 export interface QualityState {
   /** The user's choice. */
@@ -22,8 +25,9 @@ export interface QualityState {
   quality: Quality;
   /** The codecs that have not failed, most preferred first. */
   codecs: readonly VideoCodec[];
-  condition: MediaCondition;
-  conditionDurationMs: number;
+  /** The latest condition other than `steady`. */
+  trend: Trend;
+  trendDurationMs: number;
   sinceStepUpMs: number;
   stepUpBackoff: number;
 }
@@ -36,11 +40,15 @@ export function createQualityState(
     maxQuality,
     quality: maxQuality,
     codecs,
-    condition: 'steady',
-    conditionDurationMs: 0,
+    trend: 'underused',
+    trendDurationMs: 0,
     sinceStepUpMs: Infinity,
     stepUpBackoff: 1,
   };
+}
+
+function getHigherQuality({ quality, maxQuality }: QualityState): Quality | undefined {
+  return quality === maxQuality ? undefined : QUALITIES[QUALITIES.indexOf(quality) + 1];
 }
 
 function lowerQuality(state: QualityState, quality: Quality): QualityState {
@@ -62,35 +70,37 @@ function switchCodec(state: QualityState, failedCodec: string): QualityState {
     state.codecs.findIndex(codec => codec === failedCodec),
   );
   const codecs = state.codecs.slice(failedIndex + 1);
-  return codecs.length > 0 ? { ...state, codecs } : state;
+  return codecs.length > 0 ? { ...state, codecs, stepUpBackoff: 1 } : state;
 }
 
-/** Returns the state after `sample`. The caller applies a changed `quality` or `codecs`. */
-export function updateQualityState(previous: QualityState, sample: MediaSample): QualityState {
-  const qualityIndex = QUALITIES.indexOf(previous.quality);
-  const lower = QUALITIES[qualityIndex - 1];
-  const higher = previous.quality === previous.maxQuality ? undefined : QUALITIES[qualityIndex + 1];
-
-  const condition = classifyCondition(sample, previous.quality, higher);
-  const earlierDurationMs = condition === previous.condition ? previous.conditionDurationMs : 0;
-  const conditionDurationMs = earlierDurationMs + sample.intervalMs;
-  const sinceStepUpMs = previous.sinceStepUpMs + sample.intervalMs;
-  const backoff = condition === 'underused' ? previous.stepUpBackoff : 1;
-  if (conditionDurationMs < REACTION_DELAYS_MS[condition] * backoff) {
-    return { ...previous, condition, conditionDurationMs, sinceStepUpMs };
-  }
-
-  const state = { ...previous, condition, conditionDurationMs: 0, sinceStepUpMs };
-  switch (condition) {
+function applyTrend(state: QualityState, sample: MediaSample): QualityState {
+  const lower = QUALITIES[QUALITIES.indexOf(state.quality) - 1];
+  switch (state.trend) {
     case 'congested':
-      return lower ? lowerQuality(state, lower) : state;
+      // A preset that does not fit either would only prolong the congestion.
+      return lower ? lowerQuality(state, fitsBandwidth(sample, lower) ? lower : 'low') : state;
     case 'overloaded':
       return lower ? lowerQuality(state, lower) : switchCodec(state, sample.codec);
     case 'stalled':
       return switchCodec(state, sample.codec);
     case 'underused':
-      return { ...state, quality: higher ?? state.quality, sinceStepUpMs: 0 };
-    case 'steady':
-      return state;
+      return { ...state, quality: getHigherQuality(state) ?? state.quality, sinceStepUpMs: 0 };
   }
+}
+
+/** Returns the state after `sample`. The caller applies a changed `quality` or `codecs`. */
+export function updateQualityState(previous: QualityState, sample: MediaSample): QualityState {
+  const weightMs = Math.min(sample.intervalMs, MAX_SAMPLE_WEIGHT_MS);
+  const state = { ...previous, sinceStepUpMs: previous.sinceStepUpMs + weightMs };
+  const trend = classifyCondition(sample, state.quality, getHigherQuality(state));
+  if (trend === 'steady') {
+    // Stats are noisy, so one such sample weakens the trend without ending it.
+    return { ...state, trendDurationMs: Math.max(0, state.trendDurationMs - weightMs) };
+  }
+
+  const trendDurationMs = weightMs + (trend === state.trend ? state.trendDurationMs : 0);
+  const backoff = trend === 'underused' ? state.stepUpBackoff : 1;
+  return trendDurationMs < REACTION_DELAYS_MS[trend] * backoff
+    ? { ...state, trend, trendDurationMs }
+    : applyTrend({ ...state, trend, trendDurationMs: 0 }, sample);
 }

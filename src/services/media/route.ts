@@ -8,15 +8,23 @@ export type Route = 'local' | 'internet' | 'relay';
 
 const SUBNET_PREFIX_LENGTHS = { ipv4: 24, ipv6: 64 };
 
-/** Browsers hide their local addresses, so an unreadable `remoteAddress` is a local one. */
-function isOnLocalNetwork(localAddress: string, remoteAddress: string): boolean {
-  if (!ipaddr.isValid(remoteAddress) || isPrivateAddress(remoteAddress)) {
-    return true;
+/** Returns null for a private address, and for one that the stats hide. */
+function parsePublicAddress({ address = '' }: CandidateStats): ipaddr.IPv4 | ipaddr.IPv6 | null {
+  return ipaddr.isValid(address) && !isPrivateAddress(address) ? ipaddr.parse(address) : null;
+}
+
+function isLocalPair(local: CandidateStats, remote: CandidateStats): boolean {
+  const localAddress = parsePublicAddress(local);
+  const remoteAddress = parsePublicAddress(remote);
+  if (localAddress && local.candidateType !== 'host') {
+    // A NAT has put a public address on the packets.
+    return false;
   }
-  const remote = ipaddr.parse(remoteAddress);
-  const local = ipaddr.isValid(localAddress) ? ipaddr.parse(localAddress) : null;
+  // An IPv6 LAN has public addresses.
   return (
-    local?.kind() === remote.kind() && remote.match(local, SUBNET_PREFIX_LENGTHS[remote.kind()])
+    !remoteAddress ||
+    (localAddress?.kind() === remoteAddress.kind() &&
+      remoteAddress.match(localAddress, SUBNET_PREFIX_LENGTHS[remoteAddress.kind()]))
   );
 }
 
@@ -25,8 +33,5 @@ export function classifyRoute(local: CandidateStats, remote: CandidateStats): Ro
   if (local.candidateType === 'relay' || local.relayProtocol || remote.candidateType === 'relay') {
     return 'relay';
   }
-  const crossesNat = local.candidateType !== 'host' || remote.candidateType === 'srflx';
-  return !crossesNat && isOnLocalNetwork(local.address ?? '', remote.address ?? '')
-    ? 'local'
-    : 'internet';
+  return isLocalPair(local, remote) ? 'local' : 'internet';
 }

@@ -17,7 +17,7 @@ interface StatsByType {
   };
   'local-candidate': CandidateStats;
   'remote-candidate': CandidateStats;
-  'media-source': { frames?: number };
+  'media-source': { frames?: number; width?: number; height?: number };
   'outbound-rtp': {
     codecId?: string;
     bytesSent?: number;
@@ -49,4 +49,9 @@ export function getStatsById<Type extends keyof StatsByType>(
 ): StatsByType[Type] {
   const entry = report.get(id);
   return (entry?.type === type ? entry : {}) as StatsByType[Type];
+}
+
+export function findSelectedPair(report: StatsReport): StatsByType['candidate-pair'] {
+  const { selectedCandidatePairId } = findStats(report, 'transport');
+  return getStatsById(report, 'candidate-pair', selectedCandidatePairId);
 }
