@@ -1,4 +1,5 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { CENTER, type NormalizedPoint } from './pixels';
 
@@ -9,6 +10,9 @@ export interface PagePoint {
 }
 
 const DEFAULT_STEP_COUNT = 6;
+
+// Fingers that lift while moving start a fling, and Chromium swallows the tap that ends a fling.
+const REST_BEFORE_LIFT_MS = 100;
 
 /** Returns where `point` of the box of `target` is on the page. The box includes any zoom. */
 export async function getPagePoint(
@@ -29,6 +33,7 @@ function interpolatePoint(start: PagePoint, end: PagePoint, fraction: number): P
 /** Fingers that stay on the screen until `lift` or `cancel`. */
 export class ActiveTouch {
   private points: PagePoint[] = [];
+  private hasMoved = false;
 
   constructor(private readonly session: CDPSession) {}
 
@@ -39,6 +44,7 @@ export class ActiveTouch {
   /** Moves each finger in a straight line to the element of `targets` at its index. */
   async moveFingers(targets: PagePoint[], stepCount = DEFAULT_STEP_COUNT): Promise<void> {
     const starts = this.points;
+    this.hasMoved = true;
     for (let step = 1; step <= stepCount; step++) {
       const points = starts.map((start, index) =>
         interpolatePoint(start, targets[index] ?? start, step / stepCount),
@@ -48,6 +54,9 @@ export class ActiveTouch {
   }
 
   async lift(): Promise<void> {
+    if (this.hasMoved) {
+      await delay(REST_BEFORE_LIFT_MS);
+    }
     await this.dispatchEvent('touchEnd', []);
   }
 
