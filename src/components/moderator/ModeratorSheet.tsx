@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Palette } from '../../../common/theme/palettes';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useAppSelector } from '../../hooks/useStore';
 import { useVideoSuspension } from '../../hooks/useVideoSuspension';
+import { selectIsDisplayReachable } from '../../store/sessionSelectors';
 import { contentColumn, space } from '../../styles/tokens';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
@@ -30,7 +32,9 @@ interface ModeratorSheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
 }
 
 export function ModeratorSheet({ onClose }: ModeratorSheetProps): ReactNode {
@@ -39,13 +43,17 @@ export function ModeratorSheet({ onClose }: ModeratorSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const isSuspended = useVideoSuspension('moderatorPanel');
+  const isDisplayReachable = useAppSelector(selectIsDisplayReachable);
   const { error, sendAction, clearError } = useModeratorAction();
-  const closeSheet = (): void => sheet.current?.forceClose();
+  const [hasOpened, setHasOpened] = useState(false);
+  // The sheet ignores a close that arrives before it has moved onto the screen.
+  const closeSheet = (): void => (hasOpened ? sheet.current?.forceClose() : onClose());
   useBackButton(closeSheet);
   if (!isSuspended) {
     return null;
   }
 
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <BottomSheet
       ref={sheet}
@@ -58,19 +66,36 @@ export function ModeratorSheet({ onClose }: ModeratorSheetProps): ReactNode {
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={() => setHasOpened(true)}
       onClose={onClose}
     >
-      <View style={contentColumn}>
-        <TitleBar title={t('moderator.title')}>
-          <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
-        </TitleBar>
-        {error && (
-          <View style={styles.error}>
-            <Banner tone="danger" message={t(`moderator.errors.${error}`)} onDismiss={clearError} />
-          </View>
-        )}
+      <View style={sideInsets}>
+        <View style={contentColumn}>
+          <TitleBar title={t('moderator.title')}>
+            <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
+          </TitleBar>
+          {!isDisplayReachable && (
+            <View style={styles.banner}>
+              <Banner
+                tone="warning"
+                icon="cloud-offline"
+                title={t('connection.reconnecting.title')}
+                message={t('connection.reconnecting.message')}
+              />
+            </View>
+          )}
+          {error && (
+            <View style={styles.banner}>
+              <Banner
+                tone="danger"
+                message={t(`moderator.errors.${error}`)}
+                onDismiss={clearError}
+              />
+            </View>
+          )}
+        </View>
       </View>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView contentContainerStyle={sideInsets}>
         <View style={[styles.content, { marginBottom: insets.bottom }]}>
           <RequestSection onAction={sendAction} />
           <SlotSection onAction={sendAction} />
@@ -89,6 +114,6 @@ const buildStyles = (palette: Palette) =>
       backgroundColor: palette.background,
     },
     handle: { backgroundColor: palette.controlBorder },
-    error: { paddingHorizontal: space[4], paddingBottom: space[2] },
+    banner: { paddingHorizontal: space[4], paddingBottom: space[2] },
     content: { ...contentColumn, gap: space[5], padding: space[4], paddingTop: space[1] },
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { slotCountSchema } from '../../../common/protocol/fields';
 import { MAX_SLOT_COUNT } from '../../../common/protocol/limits';
+import type { Participant } from '../../../common/protocol/session';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSlotHolders } from '../../store/sessionSelectors';
 import { Button } from '../ui/Button';
@@ -20,6 +21,17 @@ export function SlotSection({ onAction }: ModeratorSectionProps): ReactNode {
   const currentSlotCount = useAppSelector(
     state => state.session.shared?.slotCount ?? MAX_SLOT_COUNT,
   );
+
+  function describeShare({ slot, sharing, paused, connected }: Participant): string {
+    const details = [
+      t('broadcast.slotNumber', { slot }),
+      !sharing && t('broadcast.status.starting'),
+      paused && t('broadcast.status.paused'),
+      !connected && t('session.offline'),
+    ];
+    return details.filter(Boolean).join(' · ');
+  }
+
   return (
     <>
       <Section title={t('moderator.slots')} footnote={t('moderator.slotHint')}>
@@ -43,14 +55,14 @@ export function SlotSection({ onAction }: ModeratorSectionProps): ReactNode {
       <Section title={t('moderator.senders')}>
         <Card>
           {holders.length === 0 && <EmptyRow message={t('moderator.noSenders')} />}
-          {holders.map(({ deviceId, displayName, slot }) => (
-            <Row key={deviceId} title={displayName} subtitle={t('broadcast.slotNumber', { slot })}>
+          {holders.map(holder => (
+            <Row key={holder.deviceId} title={holder.displayName} subtitle={describeShare(holder)}>
               <Button
                 variant="secondaryDanger"
                 isCompact
                 label={t('moderator.stopShare')}
-                accessibilityLabel={t('moderator.stopShareName', { name: displayName })}
-                onPress={() => onAction({ type: 'end', payload: { deviceId } })}
+                accessibilityLabel={t('moderator.stopShareName', { name: holder.displayName })}
+                onPress={() => onAction({ type: 'end', payload: { deviceId: holder.deviceId } })}
               />
             </Row>
           ))}
