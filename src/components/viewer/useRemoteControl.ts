@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '../../../common/annotation/coordinates';
 import type { Point } from '../../../common/protocol/strokes';
 import { useServices } from '../../contexts/ServicesContext';
 import type { TouchHandlers } from '../canvas/useSurfaceGestures';
@@ -13,7 +14,8 @@ export function useRemoteControl(isEnabled: boolean): TouchHandlers | null {
     return null;
   }
 
-  const beginTouch = (point: Point): void => remotePointer.beginTouch(point);
+  const beginTouch = (point: Point, contentSize: Size): void =>
+    remotePointer.beginTouch(point, contentSize);
   const moveTouch = (point: Point): void => remotePointer.moveTouch(point);
   const endTouch = (): void => remotePointer.endTouch();
   const cancelTouch = (): void => remotePointer.cancelTouch();
@@ -21,9 +23,9 @@ export function useRemoteControl(isEnabled: boolean): TouchHandlers | null {
     remotePointer.scrollContent(point, translation);
 
   return {
-    onBegin: point => {
+    onBegin: (point, contentSize) => {
       'worklet';
-      scheduleOnRN(beginTouch, point);
+      scheduleOnRN(beginTouch, point, contentSize);
     },
     onMove: point => {
       'worklet';
