@@ -47,7 +47,9 @@ export function ServerDialog({ onClose }: ServerDialogProps): ReactNode {
     const serverUrl = validateAddress();
     if (serverUrl) {
       setLastTest({ text, health: 'pending' });
-      setLastTest({ text, health: await checkServerHealth(serverUrl) });
+      const result = { text, health: await checkServerHealth(serverUrl) };
+      // A slow answer must not replace the test of an address that was typed since.
+      setLastTest(current => (current?.text === text ? result : current));
     }
   }
 
