@@ -30,7 +30,7 @@ test('acceptance check 3: five wrong passwords lock joining for 60 s, with a cou
   phone,
 }) => {
   const readSeconds = async () =>
-    Number(/(\d+) s/.exec(await phone.getAlert('Too many').innerText())[1]);
+    Number(/(\d+)\ss/.exec(await phone.getAlert('Too many').innerText())[1]);
 
   await submitFiveWrongPasswords(phone, display);
 

@@ -1,8 +1,8 @@
 import { parsePairingUrl } from '../../common/protocol/pairingUrl';
 import { expect, test } from '../support/fixtures';
 
-/** UUIDs, tokens and timestamps, any of which can contain a password's four digits by chance. */
-const GENERATED_VALUES = /[\w-]{22,}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
+/** UUIDs, tokens, colors and timestamps, which can contain a password's four digits by chance. */
+const GENERATED_VALUES = /[\w-]{22,}|#[\da-f]{6}|\d{4}-\d\d-\d\dT[\d:.]+Z/g;
 
 function findNumbers(text) {
   return text.replace(GENERATED_VALUES, '').match(/\d+/g);
