@@ -1,4 +1,4 @@
-import type { TestNetwork } from './topology';
+import { ADDRESSES, type TestNetwork } from './topology';
 
 /** The nftables matches of the frames that each fault drops. */
 const FAULT_MATCHES = {
@@ -6,6 +6,7 @@ const FAULT_MATCHES = {
   noInternet: ['iifname school-wan', 'oifname school-wan'],
   /** Wi-Fi client isolation: the phone and the display reach everything but each other. */
   noDirectPath: ['iifname phone oifname display', 'iifname display oifname phone'],
+  noRelay: [`ip daddr ${ADDRESSES.turnServer}`],
   noUdp: ['iifname { phone, display } ip protocol udp'],
   onlyPort443: [
     'iifname { phone, display } ip protocol != tcp',

@@ -65,3 +65,12 @@ export async function expectInternetPath(phone: Phone): Promise<void> {
     });
   await expectRouteShown(phone, 'Internet');
 }
+
+/** Returns how many frames the phone's current peer connection has sent. */
+export function readSentFrameCount(phone: Phone): Promise<number> {
+  return phone.page.evaluate(async () => {
+    const report = await window.phoneSimulator.getPeerConnections()[0]?.getStats();
+    const outbound = [...(report?.values() ?? [])].find(({ type }) => type === 'outbound-rtp');
+    return outbound?.framesSent ?? 0;
+  });
+}
