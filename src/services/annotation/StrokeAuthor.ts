@@ -122,8 +122,9 @@ export class StrokeAuthor extends EventEmitter<StrokeAuthorEvents> {
     edits.slice(0, MAX_EDITS_PER_SYNC).forEach(edit => this.sendPayload(edit));
 
     // A dropped stroke may have been in flight, so the copies are compared until they agree.
-    clearTimeout(this.syncTimer);
+    // A sync that agrees may be as old as that stroke, so it does not cancel the next comparison.
     if (edits.length > 0 || strokes.length < localStrokes.length) {
+      clearTimeout(this.syncTimer);
       this.syncTimer = setTimeout(() => this.requestSync(), REPEAT_SYNC_DELAY_MS);
     }
     if (sync.refusal) {
