@@ -6,11 +6,12 @@ import type { Surface } from '../../../common/annotation/strokeList';
 import { useServices } from '../../contexts/ServicesContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsDisplayReachable, selectIsModerator } from '../../store/sessionSelectors';
-import { space } from '../../styles/tokens';
+import { selectIsDisplayReachable } from '../../store/sessionSelectors';
+import { MIN_TARGET_SIZE, space } from '../../styles/tokens';
 import { IconButton } from '../ui/IconButton';
 
 import { ColorOptions, ToolOptions, WidthOptions } from './BrushOptions';
+import { ClearButton } from './ClearButton';
 import { useSurfaceStrokes } from './useSurfaceStrokes';
 
 interface AnnotationToolbarProps {
@@ -23,37 +24,33 @@ export function AnnotationToolbar({ surface, onClose }: AnnotationToolbarProps):
   const { t } = useTranslation();
   const { strokeAuthor } = useServices();
   const isReachable = useAppSelector(selectIsDisplayReachable);
-  const clearsEveryone = useAppSelector(selectIsModerator) && surface.target === 'display';
   const hasStrokes = useSurfaceStrokes(surface).length > 0;
-  const pairStyle = useIsLandscape() ? styles.stackedPair : styles.pair;
+  const pairStyle = !useIsLandscape() && styles.pair;
   return (
     <View role="toolbar" aria-label={t('annotation.toolbar')} style={styles.toolbar}>
       <View style={pairStyle}>
-        <View style={styles.group}>
+        <View role="radiogroup" aria-label={t('annotation.groups.color')} style={styles.group}>
           <ColorOptions />
         </View>
-        <View style={styles.group}>
+        <View role="radiogroup" aria-label={t('annotation.groups.width')} style={styles.group}>
           <WidthOptions />
         </View>
       </View>
       <View style={pairStyle}>
-        <View style={styles.group}>
+        <View role="radiogroup" aria-label={t('annotation.groups.tool')} style={styles.group}>
           <ToolOptions />
         </View>
-        <View style={styles.group}>
+        <View style={styles.actions}>
           <IconButton
             icon="arrow-undo"
             label={t('annotation.undo')}
             isDisabled={!isReachable || !hasStrokes}
             onPress={() => strokeAuthor.undoStroke(surface)}
           />
-          <IconButton
-            icon="trash"
-            label={t('annotation.clear')}
-            isDisabled={!isReachable || !(hasStrokes || clearsEveryone)}
-            onPress={() => strokeAuthor.clearSurface(surface)}
-          />
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <ClearButton surface={surface} />
+          <View style={styles.close}>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
         </View>
       </View>
     </View>
@@ -63,6 +60,8 @@ export function AnnotationToolbar({ surface, onClose }: AnnotationToolbarProps):
 const styles = StyleSheet.create({
   toolbar: { gap: space[1] },
   pair: { flexDirection: 'row', justifyContent: 'space-between' },
-  stackedPair: { alignItems: 'center' },
   group: { flexDirection: 'row' },
+  // The spare target's width keeps a thumb that aims for Close away from Clear.
+  actions: { flexDirection: 'row', width: 4 * MIN_TARGET_SIZE },
+  close: { marginStart: 'auto' },
 });

@@ -4,11 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { MAX_CONTROL_FONT_SCALE, space } from '../../styles/tokens';
+import { MAX_CONTROL_FONT_SCALE, MIN_TARGET_SIZE, space } from '../../styles/tokens';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 import type { BackgroundSelection } from './useBackgrounds';
+
+// The first stroke changes a label, which must not resize the canvas under the finger.
+const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+};
 
 interface BackgroundPickerProps {
   selection: BackgroundSelection;
@@ -37,16 +43,15 @@ export function BackgroundPicker({
   }
 
   return (
-    <View style={[styles.picker, !isLandscape && styles.row]}>
+    <View style={isLandscape ? styles.stacked : styles.inline}>
       <View style={styles.labels}>
-        <Text variant="tag" isCentered={isLandscape} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+        <Text variant="tag" {...SINGLE_LINE_PROPS}>
           {title}
         </Text>
         <Text
           variant="caption"
           color={isShownOnDisplay ? 'danger' : 'textMuted'}
-          isCentered={isLandscape}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          {...SINGLE_LINE_PROPS}
         >
           {visibility}
         </Text>
@@ -77,7 +82,8 @@ export function BackgroundPicker({
 }
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', justifyContent: 'space-between' },
+  inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stacked: { width: 4 * MIN_TARGET_SIZE },
   row: { flexDirection: 'row' },
   labels: { flexShrink: 1, paddingHorizontal: space[3] },
 });

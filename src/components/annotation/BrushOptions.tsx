@@ -6,7 +6,12 @@ import type { Brush } from '../../../common/annotation/strokeGeometry';
 import type { Palette } from '../../../common/theme/palettes';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { BRUSH_COLORS, BRUSH_TOOLS, BRUSH_WIDTHS } from '../../services/annotation/brushes';
+import {
+  BRUSH_COLORS,
+  BRUSH_TOOLS,
+  BRUSH_WIDTHS,
+  changeBrush,
+} from '../../services/annotation/brushes';
 import { updateSettings } from '../../store/settingsSlice';
 import { radius } from '../../styles/tokens';
 import { Icon } from '../ui/Icon';
@@ -35,7 +40,7 @@ function BrushOption<Property extends keyof Brush>({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => dispatch(updateSettings({ brush: { ...brush, [property]: value } }))}
+      onPress={() => dispatch(updateSettings({ brush: changeBrush(brush, { [property]: value }) }))}
       style={[styles.option, isSelected && styles.selected]}
     >
       {children}

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Surface } from '../../../common/annotation/strokeList';
+import { usePalette } from '../../contexts/PaletteContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../hooks/useStore';
 import { CanvasLayout } from '../canvas/CanvasLayout';
@@ -10,8 +11,8 @@ import { ConnectionBanner } from '../session/ConnectionBanner';
 import { StatusView } from '../ui/StatusView';
 
 import { AnnotationToolbar } from './AnnotationToolbar';
-import { BackgroundCanvas } from './BackgroundCanvas';
 import { BackgroundPicker } from './BackgroundPicker';
+import { BackgroundPicture } from './BackgroundPicture';
 import { StrokeCanvas } from './StrokeCanvas';
 import { useBackground, useBackgroundSelection } from './useBackgrounds';
 import { useStrokeInput } from './useStrokeInput';
@@ -24,6 +25,7 @@ interface SnapshotAnnotatorProps {
 /** Draws on a snapshot of the shared screen or on the whiteboard, in this phone's slot. */
 export function SnapshotAnnotator({ onClose }: SnapshotAnnotatorProps): ReactNode {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { snapshots } = useServices();
   const linkStatus = useAppSelector(state => state.broadcast.linkStatus);
   const [selection, setSelection] = useBackgroundSelection();
@@ -31,12 +33,16 @@ export function SnapshotAnnotator({ onClose }: SnapshotAnnotatorProps): ReactNod
   const background = useBackground(selection);
   const surface: Surface = { target: 'sender', backgroundId: background.id };
   const strokes = useSurfaceStrokes(surface);
-  const { liveStroke, touchHandlers } = useStrokeInput(surface, showBackground);
+  const isShown = background.id === shownBackgroundId;
+  const { liveStroke, touchHandlers } = useStrokeInput(
+    surface,
+    isShown ? undefined : showBackground,
+  );
 
   useEffect(() => () => snapshots.showBackground(null), [snapshots]);
 
   function showBackground(): void {
-    if (background.id && background.id !== shownBackgroundId) {
+    if (background.id) {
       snapshots.showBackground(background.id);
       setShownBackgroundId(background.id);
     }
@@ -49,7 +55,7 @@ export function SnapshotAnnotator({ onClose }: SnapshotAnnotatorProps): ReactNod
         <>
           <BackgroundPicker
             selection={selection}
-            isShownOnDisplay={background.id === shownBackgroundId}
+            isShownOnDisplay={isShown}
             onChange={setSelection}
           />
           <AnnotationToolbar surface={surface} onClose={onClose} />
@@ -70,11 +76,14 @@ export function SnapshotAnnotator({ onClose }: SnapshotAnnotatorProps): ReactNod
           label={t('annotation.canvas')}
           aspectRatio={background.aspectRatio}
           touchHandlers={touchHandlers}
-          renderContent={size => (
-            <>
-              <BackgroundCanvas image={background.image} size={size} />
-              <StrokeCanvas size={size} strokes={strokes} liveStroke={liveStroke} />
-            </>
+          renderCanvas={view => (
+            <StrokeCanvas view={view} strokes={strokes} liveStroke={liveStroke}>
+              <BackgroundPicture
+                image={background.image}
+                size={view.bounds.content}
+                borderColor={palette.border}
+              />
+            </StrokeCanvas>
           )}
         />
       )}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { type SharedValue, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -7,6 +7,7 @@ import type { Surface } from '../../../common/annotation/strokeList';
 import type { Point } from '../../../common/protocol/strokes';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../hooks/useStore';
+import { StrokeGesture } from '../../services/annotation/StrokeGesture';
 import { selectIsDisplayReachable } from '../../store/sessionSelectors';
 import type { TouchHandlers } from '../canvas/useSurfaceGestures';
 
@@ -28,9 +29,13 @@ interface StrokeInput {
   touchHandlers: TouchHandlers | null;
 }
 
-/** Turns touches into strokes on `surface`. Null disables drawing. */
-export function useStrokeInput(surface: Surface | null, onStrokeStart?: () => void): StrokeInput {
+/**
+ * Turns touches into strokes on `surface`. Null disables drawing. Pass `showSurface` while the
+ * display does not show `surface`.
+ */
+export function useStrokeInput(surface: Surface | null, showSurface?: () => void): StrokeInput {
   const { strokeAuthor } = useServices();
+  const [gesture] = useState(() => new StrokeGesture(strokeAuthor));
   const brush = useAppSelector(state => state.settings.brush);
   const isEnabled = useAppSelector(selectIsDisplayReachable) && surface !== null;
   const points = useSharedValue<Point[]>([]);
@@ -41,24 +46,22 @@ export function useStrokeInput(surface: Surface | null, onStrokeStart?: () => vo
   // Ends a stroke whose lift will not be reported.
   useEffect(
     () => () => {
-      strokeAuthor.finishStroke();
+      gesture.cancelTouch();
       isDrawing.set(false);
       visibility.set(0);
     },
-    [isEnabled, strokeAuthor, isDrawing, visibility],
+    [isEnabled, surface?.backgroundId, gesture, isDrawing, visibility],
   );
 
   if (!isEnabled) {
     return { liveStroke, touchHandlers: null };
   }
 
-  const beginStroke = (point: Point): void => {
-    onStrokeStart?.();
-    strokeAuthor.beginStroke(brush, surface, point);
-  };
-  const extendStroke = (point: Point): void => strokeAuthor.extendStroke(point);
-  const finishStroke = (): void => strokeAuthor.finishStroke();
-  const cancelStroke = (): void => strokeAuthor.cancelStroke();
+  const beginTouch = (point: Point): void =>
+    gesture.beginTouch(point, { brush, surface, showSurface });
+  const moveTouch = (point: Point): void => gesture.moveTouch(point);
+  const endTouch = (): void => gesture.endTouch();
+  const cancelTouch = (): void => gesture.cancelTouch();
 
   const touchHandlers: TouchHandlers = {
     onBegin: point => {
@@ -66,24 +69,24 @@ export function useStrokeInput(surface: Surface | null, onStrokeStart?: () => vo
       points.set([point]);
       visibility.set(1);
       isDrawing.set(true);
-      scheduleOnRN(beginStroke, point);
+      scheduleOnRN(beginTouch, point);
     },
     onMove: point => {
       'worklet';
       points.set(points.get().concat(point));
-      scheduleOnRN(extendStroke, point);
+      scheduleOnRN(moveTouch, point);
     },
     onEnd: () => {
       'worklet';
       isDrawing.set(false);
       visibility.set(withDelay(FADE_DELAY_MS, withTiming(0)));
-      scheduleOnRN(finishStroke);
+      scheduleOnRN(endTouch);
     },
     onCancel: () => {
       'worklet';
       isDrawing.set(false);
       visibility.set(0);
-      scheduleOnRN(cancelStroke);
+      scheduleOnRN(cancelTouch);
     },
   };
   return { liveStroke, touchHandlers };

@@ -1,11 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Palette } from '../../../common/theme/palettes';
 import { useThemedStyles } from '../../contexts/PaletteContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { contentColumn, space } from '../../styles/tokens';
 import { NoticeBanner } from '../NoticeBanner';
+
+// Keeps every control within reach of one thumb.
+const MAX_CONTROLS_WIDTH = 360;
 
 interface CanvasLayoutProps extends PropsWithChildren {
   /** Float over the canvas, so that it does not move under a drawing finger. */
@@ -28,9 +31,13 @@ export function CanvasLayout({ banners, controls, children }: CanvasLayoutProps)
           </View>
         </View>
       </View>
-      <View style={[styles.controls, isLandscape ? styles.sideControls : styles.bottomControls]}>
-        <View style={!isLandscape && contentColumn}>{controls}</View>
-      </View>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={[styles.bar, isLandscape ? styles.sideBar : styles.bottomBar]}
+        contentContainerStyle={styles.barContent}
+      >
+        <View style={!isLandscape && styles.bottomControls}>{controls}</View>
+      </ScrollView>
     </View>
   );
 }
@@ -42,7 +49,9 @@ const buildStyles = (palette: Palette) =>
     canvas: { flex: 1, backgroundColor: palette.surface },
     overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
     banners: { ...contentColumn, gap: space[2], padding: space[2], pointerEvents: 'box-none' },
-    controls: { justifyContent: 'center', padding: space[1], borderColor: palette.border },
-    bottomControls: { borderTopWidth: StyleSheet.hairlineWidth },
-    sideControls: { borderStartWidth: StyleSheet.hairlineWidth },
+    bar: { flexGrow: 0, borderColor: palette.border },
+    bottomBar: { borderTopWidth: StyleSheet.hairlineWidth },
+    sideBar: { borderStartWidth: StyleSheet.hairlineWidth },
+    barContent: { flexGrow: 1, justifyContent: 'center', padding: space[1] },
+    bottomControls: { ...contentColumn, maxWidth: MAX_CONTROLS_WIDTH },
   });

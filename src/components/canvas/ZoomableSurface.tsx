@@ -1,19 +1,30 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 
 import { fitContent, type Size } from '../../../common/annotation/coordinates';
 
 import { type TouchHandlers, useSurfaceGestures } from './useSurfaceGestures';
-import { NO_ZOOM, translateZoom } from './zoomGeometry';
+import { NO_ZOOM, translateZoom, type Zoom, type ZoomBounds } from './zoomGeometry';
 
-interface ZoomableSurfaceProps {
+/** Where the content is in the viewport. */
+export interface ContentView {
+  zoom: SharedValue<Zoom>;
+  bounds: ZoomBounds;
+}
+
+interface ZoomableSurfaceProps extends PropsWithChildren {
   label: string;
   aspectRatio: number;
   touchHandlers: TouchHandlers | null;
-  /** `size` is that of the letterboxed content, before zooming. */
-  renderContent(size: Size): ReactNode;
+  letterboxColor?: string;
+  /** Returns a canvas that covers the viewport and applies the zoom itself. */
+  renderCanvas(view: ContentView): ReactNode;
 }
 
 /** Letterboxes its content, lets the user zoom it, and maps touches onto it. */
@@ -21,7 +32,9 @@ export function ZoomableSurface({
   label,
   aspectRatio,
   touchHandlers,
-  renderContent,
+  letterboxColor,
+  renderCanvas,
+  children,
 }: ZoomableSurfaceProps): ReactNode {
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const bounds = useMemo(
@@ -43,7 +56,7 @@ export function ZoomableSurface({
     <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
-        style={styles.viewport}
+        style={[styles.viewport, { backgroundColor: letterboxColor }]}
         onLayout={({ nativeEvent: { layout } }) =>
           setViewport({ width: layout.width, height: layout.height })
         }
@@ -55,9 +68,10 @@ export function ZoomableSurface({
             aria-label={label}
             style={[styles.content, { left, top, width, height }, zoomStyle]}
           >
-            {renderContent(bounds.content)}
+            {children}
           </Animated.View>
         )}
+        {width > 0 && renderCanvas({ zoom, bounds })}
       </View>
     </GestureDetector>
   );

@@ -1,5 +1,6 @@
 import {
   type ComposedGesture,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -7,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import { containsPoint, normalizePoint } from '../../../common/annotation/coordinates';
+import { containsPoint, normalizePoint, type Size } from '../../../common/annotation/coordinates';
 import type { Point } from '../../../common/protocol/strokes';
 
 import {
@@ -25,7 +26,8 @@ const MAX_DOUBLE_TAP_DISTANCE = 30;
 
 /** Worklets that receive one finger's touch, normalized to the content. */
 export interface TouchHandlers {
-  onBegin(point: Point): void;
+  /** `contentSize` is the size of the zoomed content, in the screen's points. */
+  onBegin(point: Point, contentSize: Size): void;
   onMove(point: Point): void;
   onEnd(): void;
   /** A second finger landed, or the system took the touch. */
@@ -59,7 +61,7 @@ export function useSurfaceGestures(
       cancelTouch();
       if (handlers && touch && numberOfTouches === 1 && containsPoint(content, touch)) {
         isTracking.set(true);
-        handlers.onBegin(normalizePoint(touch, content));
+        handlers.onBegin(normalizePoint(touch, content), content);
       }
     },
     onTouchesMove: ({ changedTouches }) => {
@@ -108,5 +110,6 @@ export function useSurfaceGestures(
     onActivate: () => zoom.set(NO_ZOOM),
   });
 
-  return useSimultaneousGestures(pan, pinch, doubleTap);
+  // The midpoint of a pinch stays in place, so two quick pinches would also pass for a double tap.
+  return useCompetingGestures(useSimultaneousGestures(pan, pinch), doubleTap);
 }

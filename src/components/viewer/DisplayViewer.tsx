@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Surface } from '../../../common/annotation/strokeList';
 import { MAX_VIEWER_CONNECTIONS } from '../../../common/protocol/limits';
+import { darkPalette } from '../../../common/theme/palettes';
 import { useServices } from '../../contexts/ServicesContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useAppSelector } from '../../hooks/useStore';
@@ -81,13 +82,13 @@ export function DisplayViewer({ onClose }: DisplayViewerProps): ReactNode {
           label={t('viewer.picture')}
           aspectRatio={video.width / video.height}
           touchHandlers={controlHandlers ?? strokeInput.touchHandlers}
-          renderContent={size => (
-            <>
-              <VideoView track={video.track} style={StyleSheet.absoluteFill} />
-              {isAnnotating && <StrokeCanvas size={size} liveStroke={strokeInput.liveStroke} />}
-            </>
-          )}
-        />
+          letterboxColor={darkPalette.surface}
+          renderCanvas={view =>
+            isAnnotating && <StrokeCanvas view={view} liveStroke={strokeInput.liveStroke} />
+          }
+        >
+          <VideoView track={video.track} style={StyleSheet.absoluteFill} />
+        </ZoomableSurface>
       ) : (
         <MissingPicture status={status} />
       )}

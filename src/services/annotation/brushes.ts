@@ -16,3 +16,9 @@ export const BRUSH_WIDTHS = [
 ] as const;
 
 export const DEFAULT_BRUSH: Brush = { tool: 'pen', color: BRUSH_COLORS[0].value, width: 4 };
+
+/** Returns `brush` with `change`. An eraser has no color, so choosing one selects the pen. */
+export function changeBrush(brush: Brush, change: Partial<Brush>): Brush {
+  const tool = change.color && brush.tool === 'eraser' ? 'pen' : brush.tool;
+  return { ...brush, tool, ...change };
+}
