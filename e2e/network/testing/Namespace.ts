@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 
 import { type Daemon, startDaemon } from './daemon';
@@ -41,8 +41,12 @@ export class Namespace {
     );
   }
 
+  /** Also kills what still runs inside, such as a proxy's child whose client has vanished. */
   close(): void {
     openNamespaces.delete(this);
+    const output = execFileSync('ip', ['netns', 'pids', this.name], { encoding: 'utf8' });
+    // Unlike `process.kill`, this tolerates a process that has exited meanwhile.
+    spawnSync('sh', ['-c', `kill -KILL ${output.replaceAll('\n', ' ')}`]);
     execFileSync('ip', ['netns', 'delete', this.name]);
   }
 }
