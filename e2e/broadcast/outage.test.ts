@@ -1,3 +1,4 @@
+import { darkPalette } from '../../common/theme/palettes';
 import { COLORS, expectColor } from '../support/pixels';
 
 import { expect, test } from './fixtures';
@@ -23,3 +24,15 @@ for (const [networkMode, description] of Object.entries(OUTAGES)) {
     await sender.device.expectState({ captureCount: 1, peerConnectionCount: 1 });
   });
 }
+
+test('the display blanks the last picture of a phone that stays offline', async ({
+  display,
+  sender,
+}) => {
+  await sender.device.runCommand('setNetwork', 'airplane');
+
+  await expectColor(display.getSlot(sender.name), darkPalette.background, {
+    point: { x: 0.5, y: 0.1 },
+    timeout: 28_000,
+  });
+});

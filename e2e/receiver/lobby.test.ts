@@ -1,6 +1,7 @@
 import { PASSWORD_ROTATION_INTERVAL_MS } from '../../common/protocol/limits';
 import { parsePairingUrl } from '../../common/protocol/pairingUrl';
 import { INSECURE_HOST_NAME } from '../support/chromium';
+import { COLORS, expectColor } from '../support/pixels';
 
 import { expect, test } from './testing/fixtures';
 
@@ -100,4 +101,13 @@ test('says what needs HTTPS on an insecure origin', async ({ openDisplay }) => {
   const display = await openDisplay({ hostName: INSECURE_HOST_NAME });
   await expect(display.page.getByText('need HTTPS')).toBeVisible();
   await expect(display.getButton('Share entire screen')).toBeHidden();
+});
+
+test('keeps the QR code readable under strokes', async ({ display, joinClient }) => {
+  const expectedUrl = await display.readPairingUrl();
+  const client = await joinClient();
+  const points = Array.from({ length: 101 }, (_, index) => ({ x: index % 2, y: index / 100 }));
+  await client.drawStroke({ points });
+  await expectColor(display.stage, COLORS.red, { point: { x: 0.5, y: 0.05 } });
+  expect(await display.readPairingUrl()).toBe(expectedUrl);
 });

@@ -1,4 +1,5 @@
 import { WHITEBOARD_BACKGROUND_ID, WHITEBOARD_COLOR } from '../../common/protocol/dataChannels';
+import { darkPalette } from '../../common/theme/palettes';
 import { INSECURE_HOST_NAME } from '../support/chromium';
 import { DEFAULT_SCREEN_SIZE } from '../support/Phone';
 import { COLORS, expectColor } from '../support/pixels';
@@ -51,12 +52,12 @@ test('shows a stroke that arrives ahead of its background', async ({ display, st
   await expectColor(display.getSlot('Teacher'), COLORS.red);
 });
 
-test('shows a background in place of "Paused"', async ({ display, startSender }) => {
+test('hides a background when its sender pauses', async ({ display, startSender }) => {
   const sender = await startSender('Teacher', COLORS.blue);
-  await sender.client.sendSignal('slot', { action: 'set-state', state: 'paused' });
   await sender.sendMessage({ action: 'show-background', backgroundId: WHITEBOARD_BACKGROUND_ID });
   await expectColor(display.getSlot('Teacher'), WHITEBOARD_COLOR);
-  await expect(display.getSlot('Teacher')).not.toContainText('Paused');
+  await sender.client.sendSignal('slot', { action: 'set-state', state: 'paused' });
+  await expectColor(display.getSlot('Teacher'), darkPalette.surface, { point: { x: 0.1, y: 0.1 } });
 });
 
 test('returns to video without the strokes', async ({ display, startSender }) => {

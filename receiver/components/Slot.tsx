@@ -40,7 +40,7 @@ export function Slot({ deviceId }: { deviceId: string }): ReactNode {
       <MediaLayer element={share.feed.video} />
       <MediaLayer element={share.feed.lastFrame.canvas} hidden={status !== 'reconnecting'} />
       <MediaLayer element={share.background.picture.canvas} hidden={status !== 'background'} />
-      <MediaLayer element={share.background.strokeLayer.element} />
+      <MediaLayer element={share.background.strokeLayer.element} hidden={status !== 'background'} />
       <div aria-live="polite">
         {status && status !== 'live' && status !== 'background' && (
           <p className={`slot-status slot-${status}`}>

@@ -35,7 +35,7 @@ export class Share implements MediaEndpoint {
   }
 
   getView(): ShareView {
-    const { shown } = this.background;
+    const shown = this.feed.isPaused ? null : this.background.shown;
     return {
       deviceId: this.deviceId,
       status: shown ? 'background' : this.feed.status,

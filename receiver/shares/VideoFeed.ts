@@ -5,10 +5,14 @@ import {
   createVideoElement,
   getVideoSize,
   playTrack,
+  resizeCanvas,
 } from '../stage/mediaElements';
 import type { VideoStatus } from '../store/stageSlice';
 
 const PLACEHOLDER_SIZE = { width: 1080, height: 1920 };
+
+// An offline phone cannot say that it has paused or stopped, so its picture does not stay for long.
+const LAST_FRAME_TIMEOUT_MS = 12_000;
 
 /**
  * One sender's video element, which outlives that sender's peer connections.
@@ -22,9 +26,10 @@ export class VideoFeed {
   readonly lastFrame = createCanvasContext();
   status: VideoStatus = 'connecting';
   size: Size = PLACEHOLDER_SIZE;
+  isPaused = false;
 
   private track: MediaStreamTrack | null = null;
-  private isPaused = false;
+  private lastFrameTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly onChange: () => void) {
     this.video.addEventListener('loadeddata', () => this.handleFrame());
@@ -38,7 +43,7 @@ export class VideoFeed {
     }
     this.track = track;
     if (this.status === 'live') {
-      copyVideoFrame(this.video, this.lastFrame);
+      this.holdLastFrame();
       this.status = 'reconnecting';
     }
     this.updateSource();
@@ -53,6 +58,15 @@ export class VideoFeed {
       this.status = 'paused';
     }
     this.updateSource();
+  }
+
+  private holdLastFrame(): void {
+    copyVideoFrame(this.video, this.lastFrame);
+    clearTimeout(this.lastFrameTimer);
+    this.lastFrameTimer = setTimeout(
+      () => resizeCanvas(this.lastFrame, this.size),
+      LAST_FRAME_TIMEOUT_MS,
+    );
   }
 
   private updateSource(): void {

@@ -29,6 +29,14 @@
   font-size: 1.5rem;
 }
 
+/* Viewers cannot see these, so their strokes must not cover them. */
+.lobby .digits output,
+.lobby .qr-code canvas {
+  position: relative;
+  z-index: 1;
+  background: var(--background);
+}
+
 .lobby .digits {
   margin-top: 2rem;
 }

@@ -82,6 +82,7 @@
 .pointer,
 .name-label {
   position: absolute;
+  z-index: 1;
   top: calc(var(--y) * 100%);
   left: calc(var(--x) * 100%);
 }

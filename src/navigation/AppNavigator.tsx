@@ -11,7 +11,7 @@ import { ScanQrScreen } from '../screens/ScanQrScreen';
 import { SessionScreen } from '../screens/SessionScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ViewerScreen } from '../screens/ViewerScreen';
-import { selectIsCapturing } from '../store/broadcastSelectors';
+import { selectCanAnnotate, selectIsCapturing } from '../store/broadcastSelectors';
 
 import type { RouteParameters } from './routes';
 
@@ -26,6 +26,7 @@ export function AppNavigator(): ReactNode {
   const isInSession = useAppSelector(state => state.session.membership !== null);
   const hasFailed = useAppSelector(state => state.session.status === 'failed');
   const isCapturing = useAppSelector(selectIsCapturing);
+  const canAnnotate = useAppSelector(selectCanAnnotate);
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
@@ -42,15 +43,13 @@ export function AppNavigator(): ReactNode {
         {isInSession && !hasFailed && (
           <Stack.Screen name="Viewer" component={ViewerScreen} options={CANVAS_SCREEN_OPTIONS} />
         )}
-        {isCapturing && (
-          <>
-            <Stack.Screen name="Broadcasting" component={BroadcastingScreen} />
-            <Stack.Screen
-              name="Annotation"
-              component={AnnotationScreen}
-              options={CANVAS_SCREEN_OPTIONS}
-            />
-          </>
+        {isCapturing && <Stack.Screen name="Broadcasting" component={BroadcastingScreen} />}
+        {canAnnotate && (
+          <Stack.Screen
+            name="Annotation"
+            component={AnnotationScreen}
+            options={CANVAS_SCREEN_OPTIONS}
+          />
         )}
         <Stack.Screen
           name="Settings"

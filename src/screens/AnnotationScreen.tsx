@@ -6,7 +6,7 @@ import { useVideoSuspension } from '../hooks/useVideoSuspension';
 import type { ScreenProps } from '../navigation/routes';
 
 export function AnnotationScreen({ navigation }: ScreenProps): ReactNode {
-  const isSuspended = useVideoSuspension('annotation');
+  const isSuspended = useVideoSuspension('annotation', navigation.goBack);
   return (
     <ScreenArea>{isSuspended && <SnapshotAnnotator onClose={navigation.goBack} />}</ScreenArea>
   );

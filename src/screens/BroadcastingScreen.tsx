@@ -14,7 +14,7 @@ import { Screen } from '../components/ui/Screen';
 import { TitleBar } from '../components/ui/TitleBar';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
-import { selectIsFullScreen } from '../store/broadcastSelectors';
+import { selectCanAnnotate, selectIsFullScreen } from '../store/broadcastSelectors';
 import { setPausedByUser } from '../store/broadcastSlice';
 import { stopBroadcast } from '../store/broadcastThunks';
 import { selectChannelName, selectOwnParticipant } from '../store/sessionSelectors';
@@ -26,7 +26,7 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
   const slot = useAppSelector(state => selectOwnParticipant(state)?.slot);
   const isFullScreen = useAppSelector(selectIsFullScreen);
   const isPaused = useAppSelector(state => state.broadcast.isPausedByUser);
-  const isLive = useAppSelector(state => state.broadcast.phase.name === 'live');
+  const canAnnotate = useAppSelector(selectCanAnnotate);
   const linkStatus = useAppSelector(state => state.broadcast.linkStatus);
 
   return (
@@ -55,7 +55,7 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
               variant="secondary"
               icon="pencil"
               label={t('broadcast.annotate')}
-              isDisabled={!isLive}
+              isDisabled={!canAnnotate}
               onPress={() => navigation.navigate('Annotation')}
             />
           </ButtonRow>
@@ -68,6 +68,7 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
         </>
       }
     >
+      <BroadcastHint />
       <BroadcastClock />
       <Card>
         <Row
@@ -77,7 +78,6 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
         />
         <NetworkIndicator />
       </Card>
-      <BroadcastHint />
     </Screen>
   );
 }

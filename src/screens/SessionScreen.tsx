@@ -19,29 +19,30 @@ import { useBackButton } from '../hooks/useBackButton';
 import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
 import { selectIsCapturing } from '../store/broadcastSelectors';
+import { selectIsModerator } from '../store/sessionSelectors';
 
 export function SessionScreen({ navigation }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const { session } = useServices();
   const isCapturing = useAppSelector(selectIsCapturing);
   const isSlotReady = useAppSelector(state => state.broadcast.phase.name === 'ready');
+  const hasShareOrRole = useAppSelector(
+    state => state.broadcast.phase.name !== 'idle' || selectIsModerator(state),
+  );
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const confirmLeave = (): void => setIsConfirmingLeave(true);
   const leaveSession = (): void => session.leave();
   useBackButton(confirmLeave, useIsFocused());
 
+  // The user may be in Viewer or Settings when their turn comes or the capture starts.
   useEffect(() => {
+    if (isSlotReady || isCapturing) {
+      navigation.popTo('Session');
+    }
     if (isCapturing) {
       navigation.navigate('Broadcasting');
     }
-  }, [isCapturing, navigation]);
-
-  // The user may be waiting for their turn in Viewer or Settings.
-  useEffect(() => {
-    if (isSlotReady) {
-      navigation.popTo('Session');
-    }
-  }, [isSlotReady, navigation]);
+  }, [isSlotReady, isCapturing, navigation]);
 
   return (
     <Screen
@@ -62,7 +63,7 @@ export function SessionScreen({ navigation }: ScreenProps): ReactNode {
           <ShareRequestBanner />
         </>
       }
-      footer={<SessionActions onLeave={isCapturing ? confirmLeave : leaveSession} />}
+      footer={<SessionActions onLeave={hasShareOrRole ? confirmLeave : leaveSession} />}
     >
       <SessionSummary />
       <ParticipantList />

@@ -6,6 +6,6 @@ import { useVideoSuspension } from '../hooks/useVideoSuspension';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ViewerScreen({ navigation }: ScreenProps): ReactNode {
-  const isSuspended = useVideoSuspension('viewer');
+  const isSuspended = useVideoSuspension('viewer', navigation.goBack);
   return <ScreenArea>{isSuspended && <DisplayViewer onClose={navigation.goBack} />}</ScreenArea>;
 }

@@ -12,8 +12,16 @@ export function selectIsVideoEnabled({ broadcast }: RootState): boolean {
   return !broadcast.isPausedByUser && broadcast.privateViews.length === 0;
 }
 
+export function selectCanAnnotate({ broadcast }: RootState): boolean {
+  return broadcast.phase.name === 'live' && !broadcast.isPausedByUser;
+}
+
 function selectIsMediaConnected(state: RootState): boolean {
   return selectIsOnline(state) && state.broadcast.linkStatus === 'connected';
+}
+
+export function selectIsInterrupted(state: RootState): boolean {
+  return state.broadcast.phase.name === 'live' && !selectIsMediaConnected(state);
 }
 
 /** Null in the background, so that a hidden screen does not render twice a second. */
@@ -59,5 +67,7 @@ export function selectIsFullScreen({ session, device }: RootState): boolean {
 }
 
 export function selectNeedsWakeLock(state: RootState): boolean {
-  return selectIsCapturing(state) || state.broadcast.privateViews.includes('viewer');
+  const { phase, privateViews } = state.broadcast;
+  // A phone that locks while it waits for its turn disconnects, and loses its request.
+  return phase.name !== 'idle' || privateViews.includes('viewer');
 }

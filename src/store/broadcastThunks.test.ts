@@ -2,6 +2,8 @@ import { setBroadcastPhase, setPausedByUser } from './broadcastSlice';
 import { requestBroadcast } from './broadcastThunks';
 import { launchTestStore } from './testing/launchTestStore';
 
+jest.useFakeTimers();
+
 const LIVE = { name: 'live', startedAt: 0 };
 
 let app;
@@ -10,8 +12,6 @@ beforeEach(async () => {
   app = await launchTestStore();
   app.session.emit('status', 'joined');
 });
-
-afterEach(() => jest.useRealTimers());
 
 function enterPhase(phase) {
   app.store.dispatch(setBroadcastPhase(phase));
@@ -53,6 +53,13 @@ test('reports a reservation that expired while the picker was open', () => {
   expect(getOutcome()).toEqual({ phase: 'idle', notice: 'reservationExpired' });
 });
 
+test('returns to idle without a notice after a picker that reports no cancel', () => {
+  app.device.screenCapture.reportsPickerCancel = false;
+  enterPhase({ name: 'picking' });
+  receiveSignal('end', { reason: 'timeout' });
+  expect(getOutcome()).toEqual({ phase: 'idle', notice: null });
+});
+
 test('keeps a new request when the cancellation of the previous one is confirmed', () => {
   enterPhase({ name: 'requesting' });
   receiveSignal('decision', { status: 'cancelled', slot: 0 });
@@ -66,10 +73,9 @@ test('opens the picker when the server still holds the previous slot', async () 
 });
 
 test('repeats a report that failed while the database was down', async () => {
-  jest.useFakeTimers();
   app.session.applySignal.mockResolvedValueOnce({ error: 'unavailable' });
   enterPhase(LIVE);
-  await jest.runAllTimersAsync();
+  await jest.advanceTimersByTimeAsync(10_000);
   const expectedSignal = { type: 'slot', payload: { action: 'set-state', state: 'live' } };
   expect(app.session.applySignal.mock.calls).toEqual([[expectedSignal], [expectedSignal]]);
 });

@@ -119,8 +119,13 @@ export function handleDecision({ status, slot, reason }: DecisionNotice): AppThu
 }
 
 export function handleShareEnd({ reason }: ShareEndNotice): AppThunk {
-  return (dispatch, getState) => {
-    if (getState().broadcast.phase.name !== 'idle') {
+  return (dispatch, getState, { device }) => {
+    const phase = getState().broadcast.phase.name;
+    const isPickerDismissed =
+      reason === 'timeout' && phase === 'picking' && !device.screenCapture.reportsPickerCancel;
+    if (isPickerDismissed) {
+      dispatch(releaseBroadcast());
+    } else if (phase !== 'idle') {
       dispatch(
         releaseBroadcast(reason === 'timeout' ? 'reservationExpired' : 'stoppedByModerator'),
       );

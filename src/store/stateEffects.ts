@@ -5,13 +5,17 @@ import type { NotificationAction, NotificationContent } from '../services/Device
 
 import {
   selectIsCapturing,
+  selectIsInterrupted,
   selectIsVideoEnabled,
   selectNeedsWakeLock,
   selectSlotState,
 } from './broadcastSelectors';
-import { reportShareState } from './broadcastThunks';
+import { reportShareState, stopBroadcast } from './broadcastThunks';
 import { selectChannelName } from './sessionSelectors';
 import type { AppStore, RootState } from './types';
+
+// Otherwise a display that was switched off would show the phone again when it is switched on.
+const INTERRUPTION_TIMEOUT_MS = 30_000;
 
 function observeState<Value>(
   store: AppStore,
@@ -62,6 +66,17 @@ export function startStateEffects(store: AppStore, services: AppServices, t: TFu
   observeState(store, selectSlotState, slotState => {
     if (slotState) {
       void store.dispatch(reportShareState());
+    }
+  });
+
+  let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
+  observeState(store, selectIsInterrupted, isInterrupted => {
+    clearTimeout(interruptionTimer);
+    if (isInterrupted) {
+      interruptionTimer = setTimeout(
+        () => store.dispatch(stopBroadcast('stoppedByConnectionLoss')),
+        INTERRUPTION_TIMEOUT_MS,
+      );
     }
   });
 

@@ -14,20 +14,17 @@ export function RequestRow({ request }: { request: ShareRequest }): ReactNode {
   return (
     <li className="row" aria-label={name}>
       <bdi className="person-name truncated">{name}</bdi>
-      {status === 'pending' ? (
-        <>
-          <Button
-            label={t('manage.deny')}
-            onClick={() => commands.sendDecision({ action: 'deny', requestId })}
-          />
-          <Button
-            variant="primary"
-            label={t('manage.approve')}
-            onClick={() => commands.sendDecision({ action: 'approve', requestId })}
-          />
-        </>
-      ) : (
-        <span className="badge tone-warning">{t('manage.queued')}</span>
+      {status !== 'pending' && <span className="badge tone-warning">{t('manage.queued')}</span>}
+      <Button
+        label={t('manage.deny')}
+        onClick={() => commands.sendDecision({ action: 'deny', requestId })}
+      />
+      {status === 'pending' && (
+        <Button
+          variant="primary"
+          label={t('manage.approve')}
+          onClick={() => commands.sendDecision({ action: 'approve', requestId })}
+        />
       )}
     </li>
   );

@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useAppSelector } from '../../hooks/useStore';
 import { type BroadcastStatus, selectBroadcastStatus } from '../../store/broadcastSelectors';
+import { selectIsDisplayReachable, selectOwnParticipant } from '../../store/sessionSelectors';
 import { space } from '../../styles/tokens';
 import { Badge, type BadgeTone } from '../ui/Badge';
 import { Text } from '../ui/Text';
@@ -25,6 +26,10 @@ export function BroadcastClock(): ReactNode {
   const { t } = useTranslation();
   const status = useAppSelector(selectBroadcastStatus);
   const phase = useAppSelector(state => state.broadcast.phase);
+  const isPauseDelivered = useAppSelector(
+    state => selectIsDisplayReachable(state) && selectOwnParticipant(state)?.paused,
+  );
+  const guidance = status === 'paused' && !isPauseDelivered ? 'pausing' : status;
   const nowMs = useCurrentTime(phase.name === 'live' ? 1000 : null);
   const statusLabel = t(`broadcast.status.${status}`);
   useAnnouncement(statusLabel);
@@ -35,7 +40,7 @@ export function BroadcastClock(): ReactNode {
         {formatElapsedTime(phase.name === 'live' ? nowMs - phase.startedAt : 0)}
       </Text>
       <Text color="textMuted" isCentered>
-        {t(`broadcast.guidance.${status}`)}
+        {t(`broadcast.guidance.${guidance}`)}
       </Text>
     </View>
   );

@@ -42,7 +42,7 @@ export function ModeratorSheet({ onClose }: ModeratorSheetProps): ReactNode {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const isSuspended = useVideoSuspension('moderatorPanel');
+  const isSuspended = useVideoSuspension('moderatorPanel', onClose);
   const isDisplayReachable = useAppSelector(selectIsDisplayReachable);
   const { error, sendAction, clearError } = useModeratorAction();
   const [hasOpened, setHasOpened] = useState(false);

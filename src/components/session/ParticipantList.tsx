@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Participant } from '../../../common/protocol/session';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectIsCapturing } from '../../store/broadcastSelectors';
 import { selectOwnParticipant } from '../../store/sessionSelectors';
 import { NameDialog } from '../settings/NameDialog';
 import { Badge } from '../ui/Badge';
@@ -18,6 +19,7 @@ export function ParticipantList(): ReactNode {
   const [isEditingName, setIsEditingName] = useState(false);
   const participants = useAppSelector(state => state.session.participants);
   const ownParticipant = useAppSelector(selectOwnParticipant);
+  const isCapturing = useAppSelector(selectIsCapturing);
   if (!ownParticipant) {
     return null;
   }
@@ -30,7 +32,7 @@ export function ParticipantList(): ReactNode {
           aria-label={`${t('session.editName')}: ${ownParticipant.displayName}`}
           onPress={() => setIsEditingName(true)}
         >
-          <ParticipantRow participant={ownParticipant} isOwn />
+          <ParticipantRow participant={{ ...ownParticipant, sharing: isCapturing }} isOwn />
         </Touchable>
         {participants
           .filter(participant => participant !== ownParticipant)

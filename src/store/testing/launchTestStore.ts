@@ -22,6 +22,7 @@ export async function launchTestStore(deviceOverrides = {}) {
   const services = createAppServices({
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
+    screenCapture: { reportsPickerCancel: true },
     network: monitor,
     appState: monitor,
     links: monitor,
