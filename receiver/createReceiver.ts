@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { ignoreStaleRevisions } from '../common/protocol/pushes';
 import type { Participant, SessionState } from '../common/protocol/session';
 import type { SignalMessage } from '../common/protocol/signals';
+import { watchState } from '../common/watchState';
 
 import { Annotations } from './annotation/Annotations';
 import { persistStrokes } from './annotation/persistStrokes';
@@ -15,7 +16,7 @@ import { DisplayClient } from './signaling/DisplayClient';
 import { Registration } from './signaling/Registration';
 import { createSessionCommands, type SessionCommands } from './signaling/sessionCommands';
 import { selectParticipant, updateSession } from './store/sessionSlice';
-import { type ReceiverStore, watchState } from './store/store';
+import type { ReceiverStore } from './store/store';
 import { Scene } from './viewers/Scene';
 import { ScreenShare } from './viewers/ScreenShare';
 import { ViewerRegistry } from './viewers/ViewerRegistry';

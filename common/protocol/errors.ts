@@ -21,8 +21,6 @@ type JoinErrorCode =
 
 export type Refusal = { error: GeneralErrorCode | JoinErrorCode | 'session_ended' } | LockedRefusal;
 
-export type ErrorCode = Refusal['error'];
-
 export function isRefusal(response: object): response is Refusal {
   return 'error' in response;
 }

@@ -1,9 +1,10 @@
 import type { StrokeAppend, StrokeRefusal } from '../../common/protocol/strokes';
+import { watchState } from '../../common/watchState';
 import type { Background } from '../shares/Background';
 import type { DisplayClient } from '../signaling/DisplayClient';
 import { selectParticipant } from '../store/sessionSlice';
 import { selectDisplayArea } from '../store/stageSelectors';
-import { type ReceiverStore, watchState } from '../store/store';
+import type { ReceiverStore } from '../store/store';
 import type { ScreenShare } from '../viewers/ScreenShare';
 
 import type { AuthoredStroke } from './authoredStroke';

@@ -1,6 +1,7 @@
+import { watchState } from '../../common/watchState';
 import { saveDisplayStrokes, takeDisplayStrokes } from '../storage/storedStrokes';
 import { selectParticipant } from '../store/sessionSlice';
-import { type ReceiverStore, watchState } from '../store/store';
+import type { ReceiverStore } from '../store/store';
 
 import type { StrokeBoard } from './StrokeBoard';
 

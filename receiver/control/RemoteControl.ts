@@ -1,6 +1,7 @@
 import type { ControlEvent } from '../../common/protocol/control';
+import { watchState } from '../../common/watchState';
 import { setPointer } from '../store/stageSlice';
-import { type ReceiverStore, watchState } from '../store/store';
+import type { ReceiverStore } from '../store/store';
 
 /**
  * Moves the labelled pointer for the holder of the control grant. While the entire screen is

@@ -12,19 +12,3 @@ export type ReceiverStore = Store<ReceiverState>;
 export function createStore(): ReceiverStore {
   return configureStore({ reducer });
 }
-
-/** Calls `listener` whenever the result of `selectValue` changes. */
-export function watchState<Value>(
-  store: ReceiverStore,
-  selectValue: (state: ReceiverState) => Value,
-  listener: (value: Value) => void,
-): void {
-  let previous = selectValue(store.getState());
-  store.subscribe(() => {
-    const value = selectValue(store.getState());
-    if (value !== previous) {
-      previous = value;
-      listener(value);
-    }
-  });
-}

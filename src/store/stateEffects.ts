@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { watchState } from '../../common/watchState';
 import type { AppServices } from '../services/createAppServices';
 import type { NotificationAction, NotificationContent } from '../services/DeviceServices';
 
@@ -16,21 +17,6 @@ import type { AppStore, RootState } from './types';
 
 // Otherwise a display that was switched off would show the phone again when it is switched on.
 const INTERRUPTION_TIMEOUT_MS = 30_000;
-
-function observeState<Value>(
-  store: AppStore,
-  selectValue: (state: RootState) => Value,
-  onChange: (value: Value) => void,
-): void {
-  let lastValue = selectValue(store.getState());
-  store.subscribe(() => {
-    const value = selectValue(store.getState());
-    if (value !== lastValue) {
-      lastValue = value;
-      onChange(value);
-    }
-  });
-}
 
 type NotificationKind = 'live' | 'paused';
 
@@ -59,18 +45,18 @@ function createNotification(
 export function startStateEffects(store: AppStore, services: AppServices, t: TFunction): void {
   const { broadcaster, device } = services;
 
-  observeState(store, selectIsVideoEnabled, isEnabled => broadcaster.setVideoEnabled(isEnabled));
+  watchState(store, selectIsVideoEnabled, isEnabled => broadcaster.setVideoEnabled(isEnabled));
 
-  observeState(store, selectNeedsWakeLock, isEnabled => device.wakeLock.setEnabled(isEnabled));
+  watchState(store, selectNeedsWakeLock, isEnabled => device.wakeLock.setEnabled(isEnabled));
 
-  observeState(store, selectSlotState, slotState => {
+  watchState(store, selectSlotState, slotState => {
     if (slotState) {
       void store.dispatch(reportShareState());
     }
   });
 
   let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
-  observeState(store, selectIsInterrupted, isInterrupted => {
+  watchState(store, selectIsInterrupted, isInterrupted => {
     clearTimeout(interruptionTimer);
     if (isInterrupted) {
       interruptionTimer = setTimeout(
@@ -80,7 +66,7 @@ export function startStateEffects(store: AppStore, services: AppServices, t: TFu
     }
   });
 
-  observeState(store, selectNotificationKind, kind => {
+  watchState(store, selectNotificationKind, kind => {
     if (kind) {
       device.notification.show(createNotification(kind, selectChannelName(store.getState()), t));
     } else {
