@@ -3,6 +3,7 @@ import { COLORS } from '../support/pixels';
 
 import { expect, test } from './testing/fixtures';
 import { createLine, expectRows, INK } from './testing/ink';
+import { waitForSnapshot } from './testing/sampling';
 
 // Red ink at 35% opacity over `COLORS.green`. A second layer would give #98673e.
 const RED_HIGHLIGHT = '#698a3f';
@@ -60,4 +61,11 @@ test('a batch that is delivered twice draws once', async ({
   // Signals are ordered, so this stroke shows that every copy of the first has arrived.
   await canvas.drawStroke(createLine(0.7));
   await expectRows([canvas.content, display.stage], { 0.3: RED_HIGHLIGHT, 0.7: RED_HIGHLIGHT });
+});
+
+test('says that the snapshot is gone after the display reloads', async ({ display, presenter }) => {
+  await waitForSnapshot(display, COLORS.magenta);
+  await presenter.openAnnotation();
+  await display.page.reload();
+  await expect(presenter.phone.getText('This snapshot is gone')).toBeVisible();
 });

@@ -31,9 +31,10 @@ export function BackgroundPicker({
   const isLandscape = useIsLandscape();
   const { snapshotIds, snapshotId, isWhiteboard } = selection;
   const index = snapshotIds.findIndex(id => id === snapshotId);
-  const snapshotTitle = snapshotId
-    ? t('annotation.snapshot', { position: index + 1, total: snapshotIds.length })
-    : t('broadcast.annotate');
+  const snapshotTitle =
+    index >= 0
+      ? t('annotation.snapshot', { position: index + 1, total: snapshotIds.length })
+      : t('broadcast.annotate');
   const title = isWhiteboard ? t('annotation.whiteboard') : snapshotTitle;
   const visibility = t(isShownOnDisplay ? 'annotation.shown' : 'annotation.private');
   useAnnouncement(`${title}. ${visibility}`);

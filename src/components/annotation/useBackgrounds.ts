@@ -43,13 +43,14 @@ export function useBackgroundSelection(): [
   });
 
   const applyList = useEffectEvent((list: SnapshotInfo[]) => {
-    const selected =
-      list.find(({ backgroundId }) => backgroundId === selection.snapshotId) ??
-      selectInitialSnapshot(list, Date.now() - foregroundedAt);
+    // A selected snapshot that the receiver has lost stays selected, and shows as missing.
+    const snapshotId =
+      selection.snapshotId ??
+      selectInitialSnapshot(list, Date.now() - foregroundedAt)?.backgroundId;
     setSelection({
       snapshotIds: list.map(({ backgroundId }) => backgroundId),
-      snapshotId: selected?.backgroundId,
-      isWhiteboard: selection.isWhiteboard || !selected,
+      snapshotId,
+      isWhiteboard: selection.isWhiteboard || !snapshotId,
     });
   });
 
@@ -76,7 +77,9 @@ export function useBackground(selection: BackgroundSelection): Background {
   useEffect(() => {
     function handleImage(id: string, jpeg: Uint8Array): void {
       if (id === snapshotId) {
-        setDownload({ id, image: Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg)) });
+        const image =
+          jpeg.length > 0 ? Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg)) : null;
+        setDownload({ id, image });
       }
     }
     snapshots.on('image', handleImage);

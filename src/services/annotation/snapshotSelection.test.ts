@@ -26,6 +26,15 @@ test('counts only the time before the app came to the foreground', () => {
   expect(selectPicture({ slide: 20, app: 11 }, 10)).toBe('slide');
 });
 
+test('skips a slow pass through the home screen and the app switcher', () => {
+  expect(selectPicture({ slide: 20, home: 2, switcher: 2, app: 1 }, 1)).toBe('slide');
+});
+
+test('selects the end of a long scroll, not the picture before it', () => {
+  const scroll = { top: 2, upper: 2, lower: 2, bottom: 2 };
+  expect(selectPicture({ slide: 20, ...scroll, switcher: 2, app: 1 }, 1)).toBe('bottom');
+});
+
 test('falls back to the newest picture', () => {
   expect(selectPicture({ firstFrame: 1, secondFrame: 1, app: 1 }, 1)).toBe('app');
 });
