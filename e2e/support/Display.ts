@@ -119,6 +119,11 @@ export async function openDisplay(browser: Browser, options: DisplayOptions): Pr
   await display.code.waitFor();
   if (name) {
     await display.setName(name);
+    // The page stores the name once the server has acknowledged it.
+    await display.page.waitForFunction(
+      expectedName => JSON.parse(localStorage['chalkbeam.display']).name === expectedName,
+      name,
+    );
   }
   return display;
 }
