@@ -33,7 +33,12 @@ test('one finger pans a zoomed picture', async ({ joinViewer }) => {
   await expectPanFrom(zoomedBox, viewer);
 });
 
-test('while annotating, one finger draws and does not pan', async ({ display, joinAnnotator }) => {
+test('while annotating, one finger draws and does not pan', async ({
+  display,
+  joinAnnotator,
+  startSender,
+}) => {
+  await startSender('Teacher', COLORS.blue);
   const canvas = await joinAnnotator('Pupil');
   await canvas.zoomIn();
   const zoomedBox = await canvas.readBox();
@@ -45,7 +50,9 @@ test('while annotating, one finger draws and does not pan', async ({ display, jo
 test('while annotating, two fingers zoom and pan and leave no ink', async ({
   display,
   joinAnnotator,
+  startSender,
 }) => {
+  await startSender('Teacher', COLORS.blue);
   const canvas = await joinAnnotator('Pupil');
   await canvas.zoomIn();
   const zoomedBox = await canvas.readBox();
