@@ -41,6 +41,7 @@ test('Broadcast', async ({ joinPhone, display }) => {
   await captureReceiver('paused', slot.getByText('Paused'));
 
   await phone.getButton('Resume').tap();
+  await slot.getByText('Paused').waitFor({ state: 'hidden' });
   await phone.device.runCommand('setNetwork', 'airplane');
   await capturePhone('broadcasting-reconnecting', phone.getAlert('Connection lost'));
   await captureReceiver('reconnecting', slot.getByText('Reconnecting'));

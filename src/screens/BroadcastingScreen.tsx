@@ -47,13 +47,13 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
           <ButtonRow>
             <Button
               variant={isPaused ? 'primary' : 'secondary'}
-              icon={isPaused ? 'play' : 'pause'}
+              icon={isPaused ? 'play-circle' : 'pause-circle'}
               label={t(isPaused ? 'broadcast.resume' : 'broadcast.pause')}
               onPress={() => dispatch(setPausedByUser(!isPaused))}
             />
             <Button
               variant="secondary"
-              icon="pencil"
+              icon="create"
               label={t('broadcast.annotate')}
               isDisabled={!canAnnotate}
               onPress={() => navigation.navigate('Annotation')}
@@ -61,7 +61,7 @@ export function BroadcastingScreen({ navigation }: ScreenProps): ReactNode {
           </ButtonRow>
           <Button
             variant={isPaused ? 'secondaryDanger' : 'danger'}
-            icon="stop"
+            icon="stop-circle"
             label={t('broadcast.stop')}
             onPress={() => dispatch(stopBroadcast())}
           />

@@ -58,8 +58,8 @@ function NetworkDetails({ sample, quality }: BroadcastMeasurement): ReactNode {
       />
       <ValueRow
         label={t('network.bitrate')}
-        value={t('network.units.megabitsPerSecond', {
-          value: (sample.bitsPerSecond / 1_000_000).toFixed(2),
+        value={t('network.units.kilobitsPerSecond', {
+          value: Math.round(sample.bitsPerSecond / 1000),
         })}
       />
       <ValueRow

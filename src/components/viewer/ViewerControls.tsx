@@ -44,7 +44,7 @@ export function ViewerControls({
         onPress={() => onModeChange(isControlling ? 'watch' : 'control')}
       />
       <IconButton
-        icon="pencil"
+        icon="create"
         label={t('broadcast.annotate')}
         caption={t('broadcast.annotate')}
         isDisabled={!canAnnotate}
