@@ -3,7 +3,7 @@ import { FRAME_REPEAT_SCHEDULE, SENDER_FIELD_TRIALS } from '../../common/webrtc/
 import { assertValue, findMatches, KOTLIN_DIRECTORY } from './projectFiles.mts';
 
 const TRIALS = Object.entries(SENDER_FIELD_TRIALS);
-const { burstDurationMs, idleIntervalMs } = FRAME_REPEAT_SCHEDULE;
+const { burstDurationMs, idleIntervalMs, motionGraceMs } = FRAME_REPEAT_SCHEDULE;
 
 const NATIVE_COPIES = [
   {
@@ -19,7 +19,11 @@ const NATIVE_COPIES = [
   {
     filePath: `${KOTLIN_DIRECTORY}/FrameRepeater.kt`,
     pattern: /const val (\w+_MS = \d+)L/g,
-    expected: [`BURST_DURATION_MS = ${burstDurationMs}`, `IDLE_INTERVAL_MS = ${idleIntervalMs}`],
+    expected: [
+      `BURST_DURATION_MS = ${burstDurationMs}`,
+      `IDLE_INTERVAL_MS = ${idleIntervalMs}`,
+      `MOTION_GRACE_MS = ${motionGraceMs}`,
+    ],
   },
   {
     filePath: 'ios/BroadcastExtension/FrameStreamer.swift',
@@ -27,6 +31,7 @@ const NATIVE_COPIES = [
     expected: [
       `burstDurationMs: Double = ${burstDurationMs}`,
       `idleIntervalMs: Double = ${idleIntervalMs}`,
+      `motionGraceMs: Double = ${motionGraceMs}`,
     ],
   },
 ];

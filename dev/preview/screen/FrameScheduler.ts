@@ -14,7 +14,7 @@ export class FrameScheduler {
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: FrameSchedulerOptions) {
-    this.frameIntervalMs = 1000 / options.framesPerSecond;
+    this.frameIntervalMs = Math.floor(1000 / options.framesPerSecond);
   }
 
   handleChange(): void {
@@ -31,15 +31,21 @@ export class FrameScheduler {
   }
 
   private emitChange(): void {
+    const isMoving = this.isInBurst();
     this.lastChangeTime = performance.now();
-    this.emitFrame();
+    this.emitFrame(isMoving ? FRAME_REPEAT_SCHEDULE.motionGraceMs : 0);
   }
 
-  private emitFrame(): void {
-    const { burstDurationMs, idleIntervalMs } = FRAME_REPEAT_SCHEDULE;
+  private emitFrame(graceMs = 0): void {
     this.options.emitFrame();
-    const isInBurst = performance.now() - this.lastChangeTime < burstDurationMs;
-    this.setTimer(() => this.emitFrame(), isInBurst ? this.frameIntervalMs : idleIntervalMs);
+    const intervalMs = this.isInBurst()
+      ? this.frameIntervalMs
+      : FRAME_REPEAT_SCHEDULE.idleIntervalMs;
+    this.setTimer(() => this.emitFrame(), intervalMs + graceMs);
+  }
+
+  private isInBurst(): boolean {
+    return performance.now() - this.lastChangeTime < FRAME_REPEAT_SCHEDULE.burstDurationMs;
   }
 
   private setTimer(callback: () => void, delayMs: number): void {
