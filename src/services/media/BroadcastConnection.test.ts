@@ -5,6 +5,7 @@ const CAPTURE = { track: { id: 'screen' }, shorterSidePixels: 1440 };
 
 let connection;
 let fakes;
+let onFirstFrame;
 let peerConnection;
 
 /** Returns a frame counter that grows at 30 frames per second. */
@@ -15,13 +16,14 @@ function getFrameCount() {
 beforeEach(async () => {
   jest.useFakeTimers({ now: 0 });
   fakes = createMediaFakes();
+  onFirstFrame = jest.fn();
   connection = new BroadcastConnection({
     session: fakes.session,
     webRtc: fakes.webRtc,
     maxQuality: 'high',
     onStatus: jest.fn(),
     onSnapshotChannel: jest.fn(),
-    onFirstFrame: jest.fn(),
+    onFirstFrame,
     onSample: jest.fn(),
   });
   peerConnection = await fakes.connectPath();
@@ -44,6 +46,29 @@ test('sends no track on a peer connection that was replaced during a pause', asy
   fakes.session.emit('mediaPathChanged');
   const { transceiver } = await fakes.connectPath();
   expect(transceiver.sender.replaceTrack).not.toHaveBeenCalledWith(CAPTURE.track);
+});
+
+test('reports the first frame within 25 ms of its sending', async () => {
+  peerConnection.getEntries = () => ({ 'outbound-rtp': { framesSent: 1 } });
+  await jest.advanceTimersByTimeAsync(25);
+  expect(onFirstFrame).toHaveBeenCalledTimes(1);
+});
+
+test('sets the encoding limits before there is a capture', async () => {
+  await connection.setCapture(null);
+  fakes.session.emit('mediaPathChanged');
+  const { transceiver } = await fakes.connectPath();
+  const [parameters] = transceiver.sender.setParameters.mock.lastCall;
+  expect(parameters.encodings[0]).toMatchObject({ maxBitrate: 12_000_000, maxFramerate: 30 });
+});
+
+test('attaches a capture without setting unchanged encoding limits again', async () => {
+  const { sender } = peerConnection.transceiver;
+  await connection.setCapture(null);
+  sender.setParameters.mockClear();
+  await connection.setCapture(CAPTURE);
+  expect(sender.replaceTrack).toHaveBeenLastCalledWith(CAPTURE.track);
+  expect(sender.setParameters).not.toHaveBeenCalled();
 });
 
 test('applies the lower presets under heavy loss', async () => {

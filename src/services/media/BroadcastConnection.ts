@@ -5,13 +5,20 @@ import {
 } from '../../../common/protocol/dataChannels';
 import type { ScreenCapture } from '../DeviceServices';
 import { type Quality, QUALITY_PRESETS, type QualityPreset } from '../qualityPresets';
-import type { DataChannel, PeerConnection, StatsReport, VideoSender } from '../webRtcTypes';
+import type {
+  DataChannel,
+  EncodingParameters,
+  PeerConnection,
+  StatsReport,
+  VideoSender,
+} from '../webRtcTypes';
 
+import { pollForFirstFrame } from './firstFramePoll';
 import { type LinkStatus, type MediaDependencies, MediaLink } from './MediaLink';
 import { createMediaSample, type MediaSample, type StatsReading } from './mediaSample';
 import { createQualityState, type QualityState, updateQualityState } from './qualityPolicy';
 import {
-  addStartBitrate,
+  addBitrateParameters,
   createEncodingParameters,
   selectCodecPreferences,
 } from './senderSettings';
@@ -31,9 +38,11 @@ interface BroadcastConnectionOptions extends MediaDependencies {
 
 /** The objects and counters of the current peer connection. */
 interface Transport {
+  peerConnection: PeerConnection;
   sender: VideoSender;
   /** Each negotiation step replaces the sender's parameters, so they are set afterwards. */
   isNegotiated: boolean;
+  appliedLimits: EncodingParameters | null;
   decoderChannel: DataChannel;
   decoder: DecoderStats;
   lastReading: StatsReading | null;
@@ -46,6 +55,8 @@ export class BroadcastConnection {
   private qualityState: QualityState;
   private transport: Transport | null = null;
   private capture: ScreenCapture | null = null;
+  /** Of the latest capture, and 0 before the first. */
+  private sourceShorterSidePixels = 0;
   private hasSentFrame = false;
 
   constructor(private readonly options: BroadcastConnectionOptions) {
@@ -57,7 +68,7 @@ export class BroadcastConnection {
       connectionType: 'broadcast',
       stallTimeoutMs: STALL_TIMEOUT_MS,
       configurePeerConnection: peerConnection => this.configurePeerConnection(peerConnection),
-      transformAnswer: sdp => addStartBitrate(sdp, this.getPreset()),
+      transformAnswer: sdp => addBitrateParameters(sdp, this.getPreset()),
       onStatus: status => this.handleStatus(status),
       onStats: report => this.handleStats(report),
     });
@@ -66,6 +77,7 @@ export class BroadcastConnection {
   /** Null stops the video. Resolves once the sender has changed its track. */
   setCapture(capture: ScreenCapture | null): Promise<void> {
     this.capture = capture;
+    this.sourceShorterSidePixels = capture?.shorterSidePixels ?? this.sourceShorterSidePixels;
     return this.queueSenderUpdate();
   }
 
@@ -88,8 +100,10 @@ export class BroadcastConnection {
     onSnapshotChannel(peerConnection.createDataChannel(SNAPSHOT_CHANNEL_LABEL, { ordered: true }));
 
     const transport: Transport = {
+      peerConnection,
       sender: transceiver.sender,
       isNegotiated: false,
+      appliedLimits: null,
       decoderChannel: peerConnection.createDataChannel(DECODER_STATS_CHANNEL_LABEL, {
         ordered: false,
         maxRetransmits: 0,
@@ -119,26 +133,33 @@ export class BroadcastConnection {
     const { transport } = this;
     if (transport?.isNegotiated) {
       transport.lastSenderUpdate = transport.lastSenderUpdate.then(() =>
-        transport === this.transport ? this.updateSender(transport.sender) : undefined,
+        transport === this.transport ? this.updateSender(transport) : undefined,
       );
       await transport.lastSenderUpdate;
     }
   }
 
-  private async updateSender(sender: VideoSender): Promise<void> {
-    const { capture } = this;
-    if (!capture) {
-      // Setting `track.enabled` instead would end the capture on both platforms.
-      await sender.replaceTrack(null);
-      return;
-    }
-    const parameters = sender.getParameters();
-    const limits = createEncodingParameters(this.getPreset(), capture.shorterSidePixels);
-    parameters.encodings.forEach(encoding => Object.assign(encoding, limits));
+  private async updateSender(transport: Transport): Promise<void> {
     await Promise.allSettled([
-      sender.setParameters(parameters),
-      sender.replaceTrack(capture.track),
+      this.applyEncodingLimits(transport),
+      // Setting `track.enabled` instead of a null track would end the capture on both platforms.
+      transport.sender.replaceTrack(this.capture?.track ?? null),
     ]);
+    void pollForFirstFrame(transport.peerConnection, {
+      isWaiting: () => transport === this.transport && this.capture !== null && !this.hasSentFrame,
+      onStats: report => this.checkFirstFrame(report),
+    });
+  }
+
+  /** First runs while the picker is open, so that the track need not queue behind this call. */
+  private async applyEncodingLimits(transport: Transport): Promise<void> {
+    const limits = createEncodingParameters(this.getPreset(), this.sourceShorterSidePixels);
+    if (JSON.stringify(limits) !== JSON.stringify(transport.appliedLimits)) {
+      const parameters = transport.sender.getParameters();
+      parameters.encodings.forEach(encoding => Object.assign(encoding, limits));
+      await transport.sender.setParameters(parameters);
+      transport.appliedLimits = limits;
+    }
   }
 
   private handleStats(report: StatsReport): void {
@@ -149,16 +170,20 @@ export class BroadcastConnection {
     if (transport.decoderChannel.readyState === 'open') {
       transport.decoderChannel.send('{}');
     }
-    if (!this.hasSentFrame && findStats(report, 'outbound-rtp').framesSent) {
-      this.hasSentFrame = true;
-      this.options.onFirstFrame();
-    }
+    this.checkFirstFrame(report);
     const { lastReading, decoder } = transport;
     transport.lastReading = { timeMs: Date.now(), report, decoder };
     if (lastReading) {
       const sample = createMediaSample(lastReading, transport.lastReading);
       this.adaptQuality(sample);
       this.options.onSample(sample, this.qualityState.quality);
+    }
+  }
+
+  private checkFirstFrame(report: StatsReport): void {
+    if (!this.hasSentFrame && findStats(report, 'outbound-rtp').framesSent) {
+      this.hasSentFrame = true;
+      this.options.onFirstFrame();
     }
   }
 

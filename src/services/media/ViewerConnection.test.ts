@@ -41,6 +41,32 @@ test('reports the video once for each frame size', async () => {
   ]);
 });
 
+test('reports the first frame within 25 ms of its decoding', async () => {
+  openConnection();
+  const peerConnection = await connectPath();
+  peerConnection.getEntries = () => ({ 'inbound-rtp': { frameWidth: 1920, frameHeight: 1080 } });
+  await jest.advanceTimersByTimeAsync(25);
+  expect(onVideo).toHaveBeenLastCalledWith({ track: TRACK, width: 1920, height: 1080 });
+});
+
+test('reads stats only twice a second after the first frame', async () => {
+  openConnection();
+  const peerConnection = await connectPath();
+  await decodeFrames(peerConnection, 1920, 1080);
+  peerConnection.getStats.mockClear();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(peerConnection.getStats).toHaveBeenCalledTimes(2);
+});
+
+test('reads no stats after it is closed before the first frame', async () => {
+  const connection = openConnection();
+  const peerConnection = await connectPath();
+  peerConnection.getStats.mockClear();
+  connection.close();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(peerConnection.getStats).not.toHaveBeenCalled();
+});
+
 test('removes the frozen video when the path stalls', async () => {
   openConnection();
   const peerConnection = await connectPath();

@@ -1,7 +1,8 @@
 import type { Size } from '../../../common/annotation/coordinates';
 import type { AnswerError } from '../../../common/protocol/negotiation';
-import type { StatsReport, VideoTrack, VideoTransceiver } from '../webRtcTypes';
+import type { PeerConnection, StatsReport, VideoTrack, VideoTransceiver } from '../webRtcTypes';
 
+import { pollForFirstFrame } from './firstFramePoll';
 import { type LinkStatus, type MediaDependencies, MediaLink } from './MediaLink';
 import { findStats } from './statsReport';
 
@@ -23,6 +24,7 @@ interface ViewerConnectionOptions extends MediaDependencies {
 /** Receives the display's picture. */
 export class ViewerConnection {
   private readonly link: MediaLink;
+  private peerConnection: PeerConnection | null = null;
   private transceiver: VideoTransceiver | null = null;
   private video: ViewerVideo | null = null;
 
@@ -33,17 +35,30 @@ export class ViewerConnection {
       connectionType: 'viewer',
       stallTimeoutMs: STALL_TIMEOUT_MS,
       configurePeerConnection: peerConnection => {
+        this.peerConnection = peerConnection;
         this.transceiver = peerConnection.addTransceiver('video', { direction: 'recvonly' });
         this.setVideo(null);
       },
-      onStatus: options.onStatus,
+      onStatus: status => this.handleStatus(status),
       onRefusal: options.onStatus,
       onStats: report => this.handleStats(report),
     });
   }
 
   close(): void {
+    this.peerConnection = null;
     this.link.close();
+  }
+
+  private handleStatus(status: LinkStatus): void {
+    const { peerConnection } = this;
+    if (status === 'connected' && peerConnection) {
+      void pollForFirstFrame(peerConnection, {
+        isWaiting: () => peerConnection === this.peerConnection && !this.video,
+        onStats: report => this.handleStats(report),
+      });
+    }
+    this.options.onStatus(status);
   }
 
   // The size comes from stats, because the native video view reports it differently per platform.

@@ -1,7 +1,7 @@
 import { QUALITY_PRESETS } from '../qualityPresets';
 
 import {
-  addStartBitrate,
+  addBitrateParameters,
   createEncodingParameters,
   selectCodecPreferences,
 } from './senderSettings';
@@ -37,27 +37,33 @@ test('never scales up', () => {
   expect(createEncodingParameters(QUALITY_PRESETS.high, 720).scaleResolutionDownBy).toBe(1);
 });
 
+test("the maximum bitrate is the highest preset's, so that the quality can rise later", () => {
+  expect(addBitrateParameters(createAnswer('45 96'), QUALITY_PRESETS.low)).toContain(
+    'x-google-max-bitrate=12000;',
+  );
+});
+
 describe('the start bitrate', () => {
   test("extends the first codec's format parameters", () => {
-    expect(addStartBitrate(createAnswer('45 96'), QUALITY_PRESETS.high)).toContain(
-      '\r\na=fmtp:45 profile=0;x-google-start-bitrate=8000\r\n',
+    expect(addBitrateParameters(createAnswer('45 96'), QUALITY_PRESETS.high)).toContain(
+      '\r\na=fmtp:45 profile=0;x-google-max-bitrate=12000;x-google-start-bitrate=8000\r\n',
     );
   });
 
   test('gets a line of its own for a codec without parameters', () => {
-    expect(addStartBitrate(createAnswer('96 45'), QUALITY_PRESETS.high)).toContain(
-      'VP8/90000\r\na=fmtp:96 x-google-start-bitrate=2000\r\n',
+    expect(addBitrateParameters(createAnswer('96 45'), QUALITY_PRESETS.high)).toContain(
+      'VP8/90000\r\na=fmtp:96 x-google-max-bitrate=12000;x-google-start-bitrate=2000\r\n',
     );
   });
 
   test("stays within the preset's limit", () => {
-    expect(addStartBitrate(createAnswer('45 96'), QUALITY_PRESETS.low)).toContain(
+    expect(addBitrateParameters(createAnswer('45 96'), QUALITY_PRESETS.low)).toContain(
       'bitrate=3000\r\n',
     );
   });
 
   test('leaves an answer that rejects video unchanged', () => {
     const answer = 'm=video 0 UDP/TLS/RTP/SAVPF 0\r\n';
-    expect(addStartBitrate(answer, QUALITY_PRESETS.high)).toBe(answer);
+    expect(addBitrateParameters(answer, QUALITY_PRESETS.high)).toBe(answer);
   });
 });

@@ -1,9 +1,11 @@
-import type { QualityPreset } from '../qualityPresets';
+import { QUALITY_PRESETS, type QualityPreset } from '../qualityPresets';
 import type { CodecCapability, EncodingParameters, VideoCodec } from '../webRtcTypes';
 
 // VP8 and H.264 overshoot a high start bitrate, and then stall on a lossy link.
 const AV1_START_KILOBITS_PER_SECOND = 8000;
 const DEFAULT_START_KILOBITS_PER_SECOND = 2000;
+// Not the current preset's limit, because the quality can rise during a connection.
+const MAX_KILOBITS_PER_SECOND = QUALITY_PRESETS.high.maxBitsPerSecond / 1000;
 
 /** Returns the entries of `capabilities` for `codecs`, in that order, and for retransmission. */
 export function selectCodecPreferences(
@@ -27,10 +29,11 @@ export function createEncodingParameters(
 }
 
 /**
- * Adds `x-google-start-bitrate` to the first video codec of `answerSdp`. libwebrtc otherwise starts
- * at 300 kbit/s, which blurs the first second.
+ * Adds a start and a maximum bitrate to the first video codec of `answerSdp`. libwebrtc otherwise
+ * starts at 300 kbit/s, which blurs the first second, and probes at 5 Mbit/s at most, which
+ * underestimates a fast link and overestimates a rate-limited one.
  */
-export function addStartBitrate(answerSdp: string, preset: QualityPreset): string {
+export function addBitrateParameters(answerSdp: string, preset: QualityPreset): string {
   const payloadType = /^m=video \S+ \S+ (\d+)/m.exec(answerSdp)?.[1];
   const rtpmapLine = new RegExp(`^a=rtpmap:${payloadType} .*`, 'm');
   const fmtpLine = new RegExp(`^a=fmtp:${payloadType} .*`, 'm');
@@ -39,8 +42,11 @@ export function addStartBitrate(answerSdp: string, preset: QualityPreset): strin
     isAv1 ? AV1_START_KILOBITS_PER_SECOND : DEFAULT_START_KILOBITS_PER_SECOND,
     preset.maxBitsPerSecond / 1000,
   );
-  const parameter = `x-google-start-bitrate=${kilobitsPerSecond}`;
+  const parameters = [
+    `x-google-max-bitrate=${MAX_KILOBITS_PER_SECOND}`,
+    `x-google-start-bitrate=${kilobitsPerSecond}`,
+  ].join(';');
   return fmtpLine.test(answerSdp)
-    ? answerSdp.replace(fmtpLine, line => `${line};${parameter}`)
-    : answerSdp.replace(rtpmapLine, line => `${line}\r\na=fmtp:${payloadType} ${parameter}`);
+    ? answerSdp.replace(fmtpLine, line => `${line};${parameters}`)
+    : answerSdp.replace(rtpmapLine, line => `${line}\r\na=fmtp:${payloadType} ${parameters}`);
 }
