@@ -55,15 +55,27 @@ describe('start', () => {
 });
 
 describe('shutdown', () => {
-  test('closes sockets so that clients reconnect, and keeps the session', async () => {
+  test('closes sockets so that clients reconnect', async () => {
     const server = await startTestServer();
     const { display } = await openSession(server);
     const disconnection = new Promise(resolve => display.socket.on('disconnect', resolve));
-    expect(await server.stop('SIGTERM')).toBe(0);
+    await server.stop('SIGTERM');
     expect(await disconnection).toBe('transport close');
+  });
+
+  test('keeps the session', async () => {
+    const server = await startTestServer();
+    const { display } = await openSession(server);
+    await server.stop('SIGTERM');
     expect(
       await database.query('SELECT FROM sessions WHERE id = $1', [display.sessionId]),
     ).toHaveLength(1);
+  });
+
+  test('exits cleanly', async () => {
+    const server = await startTestServer();
+    await openSession(server);
+    expect(await server.stop('SIGTERM')).toBe(0);
     expect(server.output).not.toMatch(/"level":[456]0/);
   });
 

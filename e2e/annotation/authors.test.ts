@@ -1,7 +1,7 @@
 import { WHITEBOARD_COLOR } from '../../common/protocol/dataChannels';
 import { COLORS } from '../support/pixels';
 
-import { clickInManagePanel, expect, test } from './testing/fixtures';
+import { expect, test } from './testing/fixtures';
 import { countPixels, createLine, expectRows, INK } from './testing/ink';
 
 // A stroke in the video is too thin to keep its color on a phone in portrait.
@@ -9,7 +9,7 @@ const LANDSCAPE = { contextOptions: { viewport: { width: 844, height: 390 } } };
 
 async function clearAsModerator(display, { phone }) {
   const entry = display.getManageEntry('People', phone.name);
-  await clickInManagePanel(display, entry.getByRole('radio', { name: 'Moderator' }));
+  await display.runInManagePanel(() => entry.getByRole('radio', { name: 'Moderator' }).click());
   await phone.getButton('Clear').tap();
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Clear' }).tap();
 }
@@ -28,36 +28,34 @@ test('acceptance check 10: undo leaves one of two strokes on the display', async
   await expectRows([canvas.content, display.stage], { 0.3: INK.red, 0.7: COLORS.blue });
 });
 
-test("undo, eraser and clear touch only the author's own strokes", async ({
-  display,
-  joinAnnotator,
-  startSender,
-}) => {
-  await startSender('Teacher', COLORS.blue);
-  const [first, second] = await Promise.all([
-    joinAnnotator('Pupil 1', LANDSCAPE),
-    joinAnnotator('Pupil 2'),
-  ]);
-  const screens = [first.content, display.stage];
-  for (const y of [0.2, 0.4, 0.6]) {
-    await first.drawStroke(createLine(y));
+test.describe("beside another author's stroke", () => {
+  let canvas;
+  let screens;
+
+  test.beforeEach(async ({ display, joinAnnotator, startSender }) => {
+    const { client } = await startSender('Teacher', COLORS.blue);
+    canvas = await joinAnnotator('Pupil', LANDSCAPE);
+    screens = [canvas.content, display.stage];
+    await canvas.drawStroke(createLine(0.4));
+    await client.drawStroke({ color: INK.yellow });
+    await expectRows(screens, { 0.4: INK.red, 0.5: INK.yellow });
+  });
+
+  for (const buttonName of ['Undo', 'Clear']) {
+    test(`${buttonName} removes only the author's own stroke`, async () => {
+      await canvas.phone.getButton(buttonName).tap();
+      await expectRows(screens, { 0.4: COLORS.blue, 0.5: INK.yellow });
+    });
   }
-  await second.getOption('Yellow').tap();
-  await second.drawStroke(createLine(0.5));
-  await expectRows(screens, { 0.2: INK.red, 0.4: INK.red, 0.5: INK.yellow, 0.6: INK.red });
 
-  await first.phone.getButton('Undo').tap();
-  await expectRows(screens, { 0.4: INK.red, 0.5: INK.yellow, 0.6: COLORS.blue });
-
-  await first.getOption('Eraser').tap();
-  await first.drawStroke([
-    { x: 0.5, y: 0.35 },
-    { x: 0.5, y: 0.6 },
-  ]);
-  await expectRows(screens, { 0.2: INK.red, 0.4: COLORS.blue, 0.5: INK.yellow });
-
-  await first.phone.getButton('Clear').tap();
-  await expectRows(screens, { 0.2: COLORS.blue, 0.5: INK.yellow });
+  test("the eraser removes only the author's own ink", async () => {
+    await canvas.getOption('Eraser').tap();
+    await canvas.drawStroke([
+      { x: 0.5, y: 0.35 },
+      { x: 0.5, y: 0.6 },
+    ]);
+    await expectRows(screens, { 0.4: COLORS.blue, 0.5: INK.yellow });
+  });
 });
 
 test("a moderator's clear in Viewer removes a presenter's strokes, on that phone too", async ({
@@ -88,11 +86,11 @@ test("a presenting moderator's clear removes a viewer's strokes, on that phone t
 test('a viewer draws only while "Allow drawing" is on', async ({ display, joinAnnotator }) => {
   const canvas = await joinAnnotator('Pupil');
   const allowDrawing = display.page.getByRole('switch', { name: 'Allow drawing' });
-  await clickInManagePanel(display, allowDrawing);
+  await display.runInManagePanel(() => allowDrawing.click());
   await expect(canvas.phone.getAlert('Drawing is off')).toBeVisible();
   await canvas.drawStroke(createLine(0.3));
 
-  await clickInManagePanel(display, allowDrawing);
+  await display.runInManagePanel(() => allowDrawing.click());
   await expect(canvas.phone.getAlert('Drawing is off')).toBeHidden();
   await canvas.getOption('Yellow').tap();
   await canvas.drawStroke(createLine(0.7));

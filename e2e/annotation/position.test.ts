@@ -1,6 +1,6 @@
 import { COLORS } from '../support/pixels';
 
-import { clickInManagePanel, expect, test } from './testing/fixtures';
+import { expect, test } from './testing/fixtures';
 import { expectInkAt, INK } from './testing/ink';
 import { waitForSnapshot } from './testing/sampling';
 
@@ -90,9 +90,8 @@ test('a stroke stays on its content when the slot shrinks and moves', async ({
   const fullBox = await slot.boundingBox();
 
   await startSender('Pupil', COLORS.green);
-  await clickInManagePanel(
-    display,
-    display.getManageEntry('Sharing', 'Teacher').getByRole('radio', { name: '2' }),
+  await display.runInManagePanel(() =>
+    display.getManageEntry('Sharing', 'Teacher').getByRole('radio', { name: '2' }).click(),
   );
 
   await expect

@@ -75,20 +75,26 @@ test('a highlighter stroke does not darken where it crosses itself', async ({
   }
 });
 
-test('the eraser removes ink but not the background, and can be undone', async ({
-  whiteboard,
-  slot,
-}) => {
-  await whiteboard.phone.page.emulateMedia({ colorScheme: 'dark' });
-  await whiteboard.drawStroke([
-    { x: 0.5, y: 0.1 },
-    { x: 0.5, y: 0.9 },
-  ]);
-  await whiteboard.getOption('Eraser').tap();
-  await whiteboard.drawStroke(createLine(0.5));
-  await expectRows([whiteboard.content, slot], { 0.2: INK.red, 0.5: WHITEBOARD_COLOR });
-  await whiteboard.phone.getButton('Undo').tap();
-  await expectRows([whiteboard.content, slot], { 0.2: INK.red, 0.5: INK.red });
+test.describe('after erasing across a stroke', () => {
+  test.beforeEach(async ({ whiteboard }) => {
+    await whiteboard.phone.page.emulateMedia({ colorScheme: 'dark' });
+    await whiteboard.drawStroke([
+      { x: 0.5, y: 0.1 },
+      { x: 0.5, y: 0.9 },
+    ]);
+    await whiteboard.getOption('Eraser').tap();
+    await whiteboard.drawStroke(createLine(0.5));
+  });
+
+  test('the background shows through the gap', async ({ whiteboard, slot }) => {
+    await expectRows([whiteboard.content, slot], { 0.2: INK.red, 0.5: WHITEBOARD_COLOR });
+  });
+
+  test('Undo restores the ink', async ({ whiteboard, slot }) => {
+    await expectRows([slot], { 0.2: INK.red, 0.5: WHITEBOARD_COLOR });
+    await whiteboard.phone.getButton('Undo').tap();
+    await expectRows([whiteboard.content, slot], { 0.2: INK.red, 0.5: INK.red });
+  });
 });
 
 test('a stroke is on both screens before the finger lifts', async ({ whiteboard, slot }) => {

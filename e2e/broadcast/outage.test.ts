@@ -3,6 +3,9 @@ import { COLORS, expectColor } from '../support/pixels';
 
 import { expect, test } from './fixtures';
 
+/** ICE reports the loss after about 7 s, and the picture stays for 12 s more. */
+const BLANKING_TIMEOUT_MS = 45_000;
+
 const OUTAGES = {
   airplane: 'airplane mode',
   unreachable: 'an outage that the system does not report',
@@ -33,6 +36,6 @@ test('the display blanks the last picture of a phone that stays offline', async 
 
   await expectColor(display.getSlot(sender.name), darkPalette.background, {
     point: { x: 0.5, y: 0.1 },
-    timeout: 28_000,
+    timeout: BLANKING_TIMEOUT_MS,
   });
 });

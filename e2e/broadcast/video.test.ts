@@ -104,10 +104,15 @@ test("the display shows the sender's name with the video", async ({ display, sen
   await expect(display.slots).toHaveText([sender.name]);
 });
 
-test('Broadcasting shows the slot, the route and a running clock', async ({ sender }) => {
-  const clock = sender.page.getByRole('timer');
-
+test('Broadcasting shows a lone sender as full screen', async ({ sender }) => {
   await expect(sender.getText('Full screen')).toBeVisible();
+});
+
+test('Broadcasting shows a route over loopback as local', async ({ sender }) => {
   await expect(sender.getText(/Local network/)).toBeVisible();
+});
+
+test('the elapsed time advances', async ({ sender }) => {
+  const clock = sender.page.getByRole('timer');
   await expect(clock).not.toHaveText(await clock.innerText());
 });

@@ -9,10 +9,10 @@ export { expect };
 
 /** Checks a control in the display's Manage panel, and closes the panel once it has taken effect. */
 async function checkParticipantControl(display: Display, control: Locator): Promise<void> {
-  await display.getButton('Manage').click();
-  await control.click();
-  await expect(control).toBeChecked();
-  await display.getButton('Manage').click();
+  await display.runInManagePanel(async () => {
+    await control.click();
+    await expect(control).toBeChecked();
+  });
 }
 
 export function setRole(display: Display, phone: Phone, role: string): Promise<void> {

@@ -26,7 +26,7 @@ test('a link fills in Connect and does not join', async ({ display, phone }) => 
 
   await expect(phone.passwordField).toHaveValue(password);
   await expect(phone.getButton('Next')).toBeEnabled();
-  expect(phone.getSentCalls('join')).toEqual([]);
+  await phone.expectNoJoinAttempt();
 });
 
 test('a link that arrives while Settings is open returns to Connect', async ({
@@ -55,7 +55,7 @@ test('a link for another server asks before joining', async ({
   await phone.getButton('Next').tap();
 
   await expect(phone.page.getByRole('dialog')).toContainText(new URL(url).host);
-  expect(phone.getSentCalls('join')).toEqual([]);
+  await phone.expectNoJoinAttempt();
 });
 
 test('a link for another display does not end the current session', async ({

@@ -32,7 +32,7 @@ test('a foreign QR code is named as foreign and causes no join', async ({ phone 
   await phone.scanImage(await createQrImage('WIFI:T:WPA;S:School;P:secret;;'));
 
   await expect(phone.getAlert("This isn't a Chalkbeam QR code")).toBeVisible();
-  expect(phone.getSentCalls('join')).toEqual([]);
+  await phone.expectNoJoinAttempt();
 });
 
 test('an expired QR code is tried once, and the current one then joins', async ({
@@ -70,7 +70,7 @@ test('declining another server sends it nothing', async ({ phone, remoteDisplay 
   await phone.getButton('Cancel').tap();
 
   await expect(phone.page.getByRole('dialog')).toBeHidden();
-  expect(phone.getSentCalls('join')).toEqual([]);
+  await phone.expectNoJoinAttempt();
 });
 
 test('in a build without a server, the first QR code supplies it for typed joins', async ({

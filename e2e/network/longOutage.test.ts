@@ -6,7 +6,7 @@ import { setFaults } from './testing/faults';
 import { expect, test } from './testing/fixtures';
 import { setAirplaneMode } from './testing/phoneNetwork';
 
-/** Detection takes up to 8 s and the retries 19 s. The rest is reserve for a busy machine. */
+/** Detection takes up to 8 s and the retries 19 s. The rest is a margin for a busy machine. */
 const FAILURE_TIMEOUT_MS = 45_000;
 
 /** Returns the function that lists each status that Broadcasting has shown above its timer. */

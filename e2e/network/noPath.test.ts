@@ -4,7 +4,7 @@ import { COLORS, expectColor } from '../support/pixels';
 import { setFaults } from './testing/faults';
 import { expect, test } from './testing/fixtures';
 
-/** The warning is due after 10 s. The rest is reserve for a busy machine. */
+/** The warning is due after 10 s. The rest is a margin for a busy machine. */
 const WARNING_TIMEOUT_MS = 30_000;
 const WARNING_TITLE = /Video isn.t getting through/;
 

@@ -42,7 +42,7 @@ test('a phone that moves to mobile data keeps its slot and its role', async ({
     display.getManageEntry('Sharing', sender.name).getByRole('radio', { name: '3' }),
     display.getManageEntry('People', sender.name).getByRole('radio', { name: 'Moderator' }),
   ];
-  await display.getButton('Manage').click();
+  await display.openManagePanel();
   for (const radio of radios) {
     await radio.click();
     await expect(radio).toBeChecked();

@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { COLORS } from '../support/pixels';
 
-import { expect, openManagePanel, test } from './testing/fixtures';
+import { expect, test } from './testing/fixtures';
 
 async function findViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -16,13 +16,13 @@ test('axe finds no violation in the lobby', async ({ display, joinClient }) => {
 
 test('axe finds no violation on the stage and in the panel', async ({ display, startSender }) => {
   await startSender('Teacher', COLORS.red);
-  await openManagePanel(display);
+  await display.openManagePanel();
   expect(await findViolations(display.page)).toEqual([]);
 });
 
 test('axe finds no violation in a confirmation', async ({ display, joinClient }) => {
   await joinClient();
-  await openManagePanel(display);
+  await display.openManagePanel();
   await display.getButton('Remove').click();
   expect(await findViolations(display.page)).toEqual([]);
 });

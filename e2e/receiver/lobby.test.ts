@@ -80,8 +80,7 @@ test('keeps the session when the confirmation is cancelled', async ({ display, j
 });
 
 test('says that typed joins are locked until "New password"', async ({ display, createClient }) => {
-  const { code, password } = await display.readCredentials();
-  const credentials = { code, password: password === '0000' ? '0001' : '0000' };
+  const credentials = await display.createWrongCredentials();
   await Promise.all(Array.from({ length: 30 }, () => createClient().joinSession(credentials)));
   const notice = display.page.getByText('Too many wrong passwords.');
   await expect(notice).toBeVisible();

@@ -1,8 +1,8 @@
-import { expect, openManagePanel, test } from './testing/fixtures';
+import { expect, test } from './testing/fixtures';
 
 test('turns approval on with the first moderator', async ({ display, joinClient }) => {
   await joinClient();
-  const panel = await openManagePanel(display);
+  const panel = await display.openManagePanel();
   await panel.getByRole('radio', { name: 'Moderator' }).click();
   await expect(panel.getByRole('switch', { name: 'Require approval' })).toBeChecked();
 });
@@ -13,7 +13,7 @@ for (const [label, status] of [
 ]) {
   test(`"${label}" answers a request with ${status}`, async ({ display, joinClient }) => {
     const client = await joinClient();
-    const approval = (await openManagePanel(display)).getByRole('switch', { name: 'approval' });
+    const approval = (await display.openManagePanel()).getByRole('switch', { name: 'approval' });
     await approval.click();
     await expect(approval).toBeChecked();
     await client.sendSignal('request', { action: 'create' });
@@ -25,7 +25,7 @@ for (const [label, status] of [
 test('changes the password when a participant is removed', async ({ display, joinClient }) => {
   const { password } = await display.readCredentials();
   await joinClient('Pupil');
-  await openManagePanel(display);
+  await display.openManagePanel();
   const card = display.getManageEntry('People', 'Pupil');
   await card.getByRole('button', { name: 'Remove' }).click();
   await card.getByRole('alertdialog').getByRole('button', { name: 'Remove' }).click();
@@ -35,7 +35,7 @@ test('changes the password when a participant is removed', async ({ display, joi
 
 test('shows the pointer of the participant in control', async ({ display, joinClient }) => {
   const client = await joinClient('Pupil');
-  await (await openManagePanel(display)).getByRole('switch', { name: 'Remote control' }).click();
+  await (await display.openManagePanel()).getByRole('switch', { name: 'Remote control' }).click();
   await display.page.getByText('Pupil is in control').waitFor();
   await client.sendSignal('control', { type: 'move', x: 0.25, y: 0.5, t: 0 });
   const pointer = await display.page.getByRole('img', { name: 'Pointer of Pupil' }).boundingBox();

@@ -3,7 +3,7 @@ import { darkPalette } from '../../common/theme/palettes';
 import { DEFAULT_SCREEN_SIZE } from '../support/Phone';
 import { COLORS, expectColor } from '../support/pixels';
 
-import { expect, openManagePanel, test } from './testing/fixtures';
+import { expect, test } from './testing/fixtures';
 import { MediaPeer } from './testing/MediaPeer';
 
 const GREEN_SOURCE = { ...DEFAULT_SCREEN_SIZE, color: COLORS.green };
@@ -71,7 +71,7 @@ test('swaps two slots without interrupting a video', async ({ display, startSend
     ).observe(stage, { childList: true, subtree: true });
     return nodes;
   });
-  await openManagePanel(display);
+  await display.openManagePanel();
   await display.getManageEntry('Sharing', 'Pupil').getByRole('radio', { name: '1' }).click();
   await expect.poll(() => display.getSlot('Pupil').boundingBox()).toEqual(firstBox);
   expect(await removedNodes.jsonValue()).toEqual([]);
@@ -79,7 +79,7 @@ test('swaps two slots without interrupting a video', async ({ display, startSend
 
 test('closes the connection of a stopped share', async ({ display, startSender }) => {
   const sender = await startSender('Teacher', COLORS.red);
-  await openManagePanel(display);
+  await display.openManagePanel();
   await display.getButton('Stop share').click();
   await expect.poll(() => sender.getPayloads().at(-1)).toMatchObject({ closed: true });
   await expect(display.slots).toHaveCount(0);

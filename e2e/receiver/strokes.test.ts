@@ -1,10 +1,10 @@
 import { captureImage, COLORS, expectColor, findPixels } from '../support/pixels';
 
-import { expect, openManagePanel, test } from './testing/fixtures';
+import { expect, test } from './testing/fixtures';
 
 test.beforeEach(({ startSender }) => startSender('Teacher', COLORS.blue));
 
-test("an eraser spares other authors' strokes", async ({ display, joinClient }) => {
+test("an eraser does not remove other authors' strokes", async ({ display, joinClient }) => {
   const [first, second] = [await joinClient(), await joinClient()];
   await first.drawStroke({ color: COLORS.green });
   await second.drawStroke({ color: COLORS.red });
@@ -67,7 +67,7 @@ test('keeps strokes over a reload', async ({ display, joinClient }) => {
 test('"Clear all" tells the authors', async ({ display, joinClient }) => {
   const client = await joinClient();
   await client.drawStroke();
-  await openManagePanel(display);
+  await display.openManagePanel();
   await display.getButton('Clear all').click();
   await expect.poll(() => client.getSyncs()).toMatchObject([{ strokeIds: [] }]);
   await expectColor(display.stage, COLORS.blue);
@@ -75,7 +75,7 @@ test('"Clear all" tells the authors', async ({ display, joinClient }) => {
 
 test('refuses strokes while drawing is off', async ({ display, joinClient }) => {
   const client = await joinClient();
-  const drawing = (await openManagePanel(display)).getByRole('switch', { name: 'Allow drawing' });
+  const drawing = (await display.openManagePanel()).getByRole('switch', { name: 'Allow drawing' });
   await drawing.click();
   await expect(drawing).not.toBeChecked();
   await client.drawStroke();

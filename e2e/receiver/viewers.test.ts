@@ -25,8 +25,9 @@ test('sends viewers the slots and strokes of the stage', async ({
   const video = await startViewer();
   await client.drawStroke();
   await expectColor(video, COLORS.red);
-  const images = [await captureImage(video), await captureImage(display.stage)];
-  expect(getImageSimilarity(...images)).toBeGreaterThan(0.97);
+  const readSimilarity = async () =>
+    getImageSimilarity(await captureImage(video), await captureImage(display.stage));
+  await expect.poll(readSimilarity).toBeGreaterThan(0.97);
 });
 
 test('leaves the password and the QR code out of the picture', async ({ startViewer }) => {
@@ -65,7 +66,9 @@ test('answers the viewer above the limit with viewer_limit', async ({
     await client.sendSignal('offer', { connectionId: 'first', connectionType: 'viewer', sdp });
   }
   const listErrors = () => clients.map(({ signals }) => signals[0]?.payload.error);
-  await expect.poll(listErrors).toEqual([...Array(MAX_VIEWER_CONNECTIONS), 'viewer_limit']);
+  await expect
+    .poll(listErrors)
+    .toEqual([...Array(MAX_VIEWER_CONNECTIONS).fill(undefined), 'viewer_limit']);
 });
 
 test('lowers the resolution for a third viewer', async ({ display, startViewer }) => {

@@ -7,11 +7,10 @@ import { capturePhone, LONGEST_DISPLAY_NAME, LONGEST_PERSON_NAME } from './captu
 test('Connect', async ({ phone, display }) => {
   await capturePhone('connect-empty', phone.getButton('Next'));
 
-  const { code, password } = await display.readCredentials();
   await phone.enterCredentials({ code: '123', password: '12' });
   await capturePhone('connect-invalid', phone.getText('The password has 4 digits.'));
 
-  await phone.enterCredentials({ code, password: password === '0000' ? '1111' : '0000' });
+  await phone.enterCredentials(await display.createWrongCredentials());
   for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
     await phone.getButton('Next').tap();
   }

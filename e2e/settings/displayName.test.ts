@@ -66,7 +66,7 @@ test("markup, placeholders and right-to-left text stay text in the moderator's a
   requestShare,
 }) => {
   await openModeratorPanel(moderator);
-  await display.getButton('Manage').click();
+  await display.openManagePanel();
 
   for (const name of ['<b>Pupil</b> &amp; 🙂', '$t(common.save) {{name}} $&', 'תלמיד 3 طالب']) {
     await requestShare(name);

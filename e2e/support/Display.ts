@@ -72,10 +72,19 @@ export class Display {
     return { code: await readDigits(this.code), password: await readDigits(this.password) };
   }
 
+  async createWrongCredentials(): Promise<Credentials> {
+    const { code, password } = await this.readCredentials();
+    return { code, password: password === '0000' ? '1111' : '0000' };
+  }
+
   /** Decodes the QR code from a screenshot. */
-  async readPairingUrl(): Promise<string | undefined> {
+  async readPairingUrl(): Promise<string> {
     const { data, width, height } = await captureImage(this.qrCode);
-    return decodeQrCode(new Uint8ClampedArray(data), width, height)?.data;
+    const qrCode = decodeQrCode(new Uint8ClampedArray(data), width, height);
+    if (!qrCode) {
+      throw new Error(`No QR code was decoded from the ${width}x${height} screenshot`);
+    }
+    return qrCode.data;
   }
 
   /** Returns the size of the decoded frames in a slot. */
@@ -86,6 +95,19 @@ export class Display {
         width: video.videoWidth,
         height: video.videoHeight,
       }));
+  }
+
+  async openManagePanel(): Promise<Locator> {
+    await this.getButton('Manage').click();
+    return this.page.getByRole('complementary', { name: 'Manage session' });
+  }
+
+  /** Opens the Manage panel for the duration of `action`. */
+  async runInManagePanel(action: () => Promise<void>): Promise<void> {
+    const panel = await this.openManagePanel();
+    await action();
+    await this.getButton('Manage').click();
+    await expect(panel).toBeHidden();
   }
 
   async setName(name: string): Promise<void> {

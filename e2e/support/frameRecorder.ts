@@ -15,6 +15,7 @@ export async function recordFrames(container: Locator): Promise<() => Promise<Re
   const handle = await container.locator('video').evaluateHandle((video: HTMLVideoElement) => {
     const frames: RecordedFrame[] = [];
     const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true });
+    // A method, because tsx wraps a named function in a helper that the page lacks.
     const recorder = {
       handleEvent() {
         const track = (video.srcObject as MediaStream | null)?.getVideoTracks()[0];

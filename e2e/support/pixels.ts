@@ -19,7 +19,7 @@ export const COLORS = {
 };
 
 /** The largest difference in a color channel that video compression explains. */
-export const COLOR_TOLERANCE = 32;
+const COLOR_TOLERANCE = 32;
 
 export async function captureImage(target: Locator | Page): Promise<PNG> {
   return PNG.sync.read(await target.screenshot({ scale: 'css', caret: 'initial' }));

@@ -40,9 +40,10 @@ export async function createTestDatabase(): Promise<string> {
 
 /** Runs the real server in a child process. */
 export async function launchServer(options: ServerOptions = {}): Promise<TestServer> {
+  const databaseUrl = options.env?.DATABASE_URL ?? (await createTestDatabase());
   const port = options.env?.PORT ?? String(await findFreePort());
   const env = {
-    DATABASE_URL: options.env?.DATABASE_URL ?? (await createTestDatabase()),
+    DATABASE_URL: databaseUrl,
     SERVER_SECRET: randomBytes(32).toString('hex'),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     HOST: '127.0.0.1',

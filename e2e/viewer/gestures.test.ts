@@ -10,10 +10,7 @@ async function expectPanFrom(previousBox, canvas) {
   await expect.poll(async () => (await canvas.readBox()).x - previousBox.x).toBeGreaterThan(100);
 }
 
-test('a pinch enlarges the picture, and a double tap resets it', async ({
-  joinViewer,
-  startSender,
-}) => {
+test('a pinch enlarges the picture', async ({ joinViewer, startSender }) => {
   await startSender('Teacher', COLORS.blue);
   const viewer = await joinViewer('Pupil');
   const initialBox = await viewer.readBox();
@@ -21,6 +18,12 @@ test('a pinch enlarges the picture, and a double tap resets it', async ({
   await expect
     .poll(() => countPixels(viewer.viewport, COLORS.blue))
     .toBeGreaterThan(initialBox.width * initialBox.height);
+});
+
+test('a double tap resets the zoom', async ({ joinViewer }) => {
+  const viewer = await joinViewer('Pupil');
+  const initialBox = await viewer.readBox();
+  await viewer.zoomIn();
   await tapPoint(viewer.phone.page, START, 2);
   await expect.poll(() => viewer.readBox()).toEqual(initialBox);
 });

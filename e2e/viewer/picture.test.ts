@@ -12,23 +12,25 @@ test('a viewer who joins while the display is static gets a picture', async ({
   await expectColor(viewer.content, COLORS.blue);
 });
 
-test('three viewers watch at once, and one recovers from an outage', async ({
-  joinViewer,
-  startSender,
-}) => {
+test('three viewers watch at once', async ({ joinViewer, startSender }) => {
   const sender = await startSender('Teacher', COLORS.blue);
   const viewers = await Promise.all([1, 2, 3].map(number => joinViewer(`Pupil ${number}`)));
-  const expectPictures = (canvases, color) =>
-    Promise.all(canvases.map(({ phone }) => expectColor(phone.page, color)));
-  await expectPictures(viewers, COLORS.blue);
 
-  const [{ phone }] = viewers;
+  await sender.setColor(COLORS.green);
+
+  await Promise.all(viewers.map(({ phone }) => expectColor(phone.page, COLORS.green)));
+});
+
+test('a viewer recovers from an outage', async ({ joinViewer, startSender }) => {
+  const sender = await startSender('Teacher', COLORS.blue);
+  const { phone } = await joinViewer('Pupil');
   await phone.device.runCommand('setNetwork', 'airplane');
   await expect(phone.getAlert('Connection lost')).toBeVisible();
   await sender.setColor(COLORS.green);
+
   await phone.device.runCommand('setNetwork', 'online');
 
-  await expectPictures(viewers, COLORS.green);
+  await expectColor(phone.page, COLORS.green);
 });
 
 test("suspends the phone's own video before Viewer opens", async ({ presenter, slot }) => {

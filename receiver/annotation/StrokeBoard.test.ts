@@ -50,7 +50,7 @@ test('answers a batch that follows a gap with a sync', () => {
 test.each([
   { action: 'undo', strokeId: 'first' },
   { action: 'clear', target: 'display' },
-])("$action spares another author's stroke", payload => {
+])("$action does not remove another author's stroke", payload => {
   const { board, appendPoint, listIds } = createBoard();
   appendPoint('teacher', 'first');
   board.handlePayload('pupil', payload);

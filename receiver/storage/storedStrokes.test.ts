@@ -26,3 +26,23 @@ test('restores strokes only once', () => {
   takeDisplayStrokes(storage, 'session');
   expect(takeDisplayStrokes(storage, 'session')).toEqual([]);
 });
+
+test('opens the strokes of storage version 1', () => {
+  const storage = createStorage();
+  storage.setItem(
+    'chalkbeam.strokes',
+    '{"version":1,"sessionId":"session","strokes":[{"authorId":"pupil","id":"first","tool":"pen",' +
+      '"color":"#f0263c","width":4,"coordinates":[1234,10000,0,9999]}]}',
+  );
+  expect(takeDisplayStrokes(storage, 'session')).toEqual([
+    {
+      authorId: 'pupil',
+      id: 'first',
+      tool: 'pen',
+      color: '#f0263c',
+      width: 4,
+      target: 'display',
+      points: POINTS,
+    },
+  ]);
+});

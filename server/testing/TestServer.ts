@@ -21,6 +21,8 @@ export class TestServer {
       silent: true,
       env: {
         ...Object.fromEntries(postgresVariables),
+        // Queued commits on a slow disk would exceed the server's wait limit.
+        PGOPTIONS: '-c synchronous_commit=off',
         SERVER_SECRET: 'a-secret-that-only-the-tests-use-0',
         PUBLIC_URL: 'http://192.168.1.20:3000',
         HOST: '127.0.0.1',

@@ -69,11 +69,3 @@ export const test = base.extend<AnnotationFixtures>({
   },
   slot: ({ display }, provide) => provide(display.getSlot('Teacher')),
 });
-
-/** Clicks a control of the Manage panel, and closes the panel again. */
-export async function clickInManagePanel(display: Display, control: Locator) {
-  await display.getButton('Manage').click();
-  await control.click();
-  await display.getButton('Manage').click();
-  await expect(display.page.getByRole('complementary')).toBeHidden();
-}

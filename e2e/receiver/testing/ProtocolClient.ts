@@ -14,13 +14,13 @@ const HORIZONTAL_LINE = [
 
 /** A participant without the phone app, which can also send what the app never would. */
 export class ProtocolClient {
-  readonly deviceId = randomUUID();
   readonly socket: Socket;
   readonly signals: SignalMessage[] = [];
 
   constructor(
     serverUrl: string,
     readonly name: string,
+    readonly deviceId: string = randomUUID(),
   ) {
     const auth = { deviceId: this.deviceId };
     this.socket = io(serverUrl, { transports: ['websocket'], forceNew: true, auth });

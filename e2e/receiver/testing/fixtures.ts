@@ -15,7 +15,7 @@ export const { expect } = base;
 interface ReceiverFixtures {
   /** A blank page that holds the peer connections of the clients. */
   peerPage: Page;
-  createClient(name?: string): ProtocolClient;
+  createClient(name?: string, deviceId?: string): ProtocolClient;
   joinClient(name?: string): Promise<ProtocolClient>;
   /** Joins, takes a slot, and waits until the display shows `color` in it. */
   startSender(name: string, color: string, size?: Size): Promise<MediaPeer>;
@@ -31,8 +31,8 @@ export const test = base.extend<ReceiverFixtures>({
   },
   createClient: async ({ server }, provide) => {
     const clients: ProtocolClient[] = [];
-    await provide((name = `Pupil ${clients.length + 1}`) => {
-      const client = new ProtocolClient(server.url, name);
+    await provide((name = `Pupil ${clients.length + 1}`, deviceId) => {
+      const client = new ProtocolClient(server.url, name, deviceId);
       clients.push(client);
       return client;
     });
@@ -60,8 +60,3 @@ export const test = base.extend<ReceiverFixtures>({
       return videos.nth((await videos.count()) - 1);
     }),
 });
-
-export async function openManagePanel(display: Display): Promise<Locator> {
-  await display.getButton('Manage').click();
-  return display.page.getByRole('complementary', { name: 'Manage session' });
-}

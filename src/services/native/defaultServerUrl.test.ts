@@ -23,7 +23,11 @@ test('uses app.json in a debug build that runs without Metro', () => {
 });
 
 test('uses app.json in a release build', () => {
-  configureBuild({ isDebug: false, serverUrl: 'https://cast.example' });
+  configureBuild({
+    isDebug: false,
+    serverUrl: 'https://cast.example',
+    scriptURL: 'http://192.168.1.20:8081/index.bundle',
+  });
 
   expect(getDefaultServerUrl()).toBe('https://cast.example');
 });
