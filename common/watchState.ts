@@ -1,16 +1,16 @@
 interface ObservableStore<State> {
   getState(): State;
-  subscribe(listener: () => void): unknown;
+  subscribe(listener: () => void): () => void;
 }
 
-/** Calls `onChange` whenever the value that `selectValue` reads from `store` changes. */
+/** Calls `onChange` whenever the result of `selectValue` changes. Returns the unsubscribe function. */
 export function watchState<State, Value>(
   store: ObservableStore<State>,
   selectValue: (state: State) => Value,
   onChange: (value: Value) => void,
-): void {
+): () => void {
   let lastValue = selectValue(store.getState());
-  store.subscribe(() => {
+  return store.subscribe(() => {
     const value = selectValue(store.getState());
     if (value !== lastValue) {
       lastValue = value;

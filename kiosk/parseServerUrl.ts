@@ -1,24 +1,16 @@
-import { isLocalHostname } from '../common/protocol/addresses';
+import * as v from 'valibot';
 
-/** Returns the origin of `text`. Without a scheme, a local host gets http: and any other https:. */
+import { serverAddressSchema } from '../common/protocol/serverAddress';
+
+/** Returns the origin of `text`, or throws an error for the command line. */
 export function parseServerUrl(text = ''): string {
-  const address = text.trim();
-  const hasScheme = address.includes('://');
-  const candidate = hasScheme ? address : `http://${address}`;
-  if (!/^https?:/i.test(candidate) || !URL.canParse(candidate)) {
-    throw new Error(
-      `SERVER_URL must be an http: or https: address, but is "${address}".\n` +
-        'Usage: npm run kiosk -- SERVER_URL',
-    );
+  const result = v.safeParse(serverAddressSchema, text);
+  if (result.success) {
+    return result.output;
   }
-  const { hostname, protocol, origin } = new URL(candidate);
-  if (protocol === 'https:' || isLocalHostname(hostname)) {
-    return origin;
-  }
-  if (hasScheme) {
-    throw new Error(
-      `SERVER_URL needs https: for the public host ${hostname}, since its page can move this computer's pointer.`,
-    );
-  }
-  return new URL(`https://${address}`).origin;
+  throw new Error(
+    result.issues[0].message === 'insecure'
+      ? `SERVER_URL needs https: for the public address ${text}, since its page can move this computer's pointer.`
+      : `SERVER_URL must be an http: or https: address, but is "${text}".\nUsage: npm run kiosk -- SERVER_URL`,
+  );
 }

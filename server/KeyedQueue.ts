@@ -7,7 +7,7 @@ const MAX_WAIT_MS = 4000;
 export class KeyedQueue {
   private readonly tails = new Map<string, Promise<void>>();
 
-  run<Result>(key: string, task: () => Result | Promise<Result>): Promise<Result> {
+  runTask<Result>(key: string, task: () => Result | Promise<Result>): Promise<Result> {
     const enqueuedAt = performance.now();
     const result = (this.tails.get(key) ?? Promise.resolve()).then(() => {
       if (performance.now() - enqueuedAt > MAX_WAIT_MS) {

@@ -22,9 +22,9 @@ export class SessionService {
   constructor(private readonly dependencies: Dependencies) {}
 
   /** Returns the new state, or the refusal. A session that has ended answers `not_joined`. */
-  async apply(sessionId: string, command: Command): Promise<Session | Refusal> {
+  async executeCommand(sessionId: string, command: Command): Promise<Session | Refusal> {
     try {
-      return await this.queue.run(sessionId, () => this.commitAndPublish(sessionId, command));
+      return await this.queue.runTask(sessionId, () => this.commitAndPublish(sessionId, command));
     } catch (error) {
       this.unverifiedSessionIds.add(sessionId);
       throw error;
@@ -54,7 +54,7 @@ export class SessionService {
       return socket !== undefined && getMembership(socket)?.sessionId === sessionId;
     };
     this.unverifiedSessionIds.delete(sessionId);
-    await this.apply(sessionId, { type: 'check-connections', isConnected }).catch(error =>
+    await this.executeCommand(sessionId, { type: 'check-connections', isConnected }).catch(error =>
       logger.warn({ err: error, sessionId }, 'Session refresh failed'),
     );
   }

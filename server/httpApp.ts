@@ -37,10 +37,6 @@ export async function registerHttpRoutes(
         defaultSrc: ["'self'"],
         // Older browsers do not match a WebSocket against 'self'.
         connectSrc: ["'self'", config.publicUrl.replace(/^http/, 'ws')],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        fontSrc: ["'self'", 'data:'],
-        mediaSrc: ["'self'", 'blob:'],
-        workerSrc: ["'self'", 'blob:'],
         baseUri: ["'none'"],
         formAction: ["'none'"],
         frameAncestors: ["'none'"],

@@ -9,15 +9,15 @@ import { strokePayloadSchema } from './strokes';
 /** The `from` and `to` of the receiver, and the `from` of the server's own notices. */
 export const DISPLAY_ADDRESS = 'display';
 
-const to = v.union([v.literal(DISPLAY_ADDRESS), uuidSchema]);
+const addressSchema = v.union([v.literal(DISPLAY_ADDRESS), uuidSchema]);
 
 /** Signals that the server forwards to their addressee. */
 const relayedSignalSchema = v.variant('type', [
-  v.object({ type: v.literal('offer'), to, payload: offerPayloadSchema }),
-  v.object({ type: v.literal('answer'), to, payload: answerPayloadSchema }),
-  v.object({ type: v.literal('ice'), to, payload: icePayloadSchema }),
-  v.object({ type: v.literal('stroke'), to, payload: strokePayloadSchema }),
-  v.object({ type: v.literal('control'), to, payload: controlEventSchema }),
+  v.object({ type: v.literal('offer'), to: addressSchema, payload: offerPayloadSchema }),
+  v.object({ type: v.literal('answer'), to: addressSchema, payload: answerPayloadSchema }),
+  v.object({ type: v.literal('ice'), to: addressSchema, payload: icePayloadSchema }),
+  v.object({ type: v.literal('stroke'), to: addressSchema, payload: strokePayloadSchema }),
+  v.object({ type: v.literal('control'), to: addressSchema, payload: controlEventSchema }),
 ]);
 export type RelayedSignal = v.InferOutput<typeof relayedSignalSchema>;
 
@@ -37,10 +37,14 @@ const slotPayloadSchema = v.variant('action', [
 
 /** Signals that the server applies to the session. */
 const appliedSignalSchema = v.variant('type', [
-  v.object({ type: v.literal('request'), to, payload: requestPayloadSchema }),
-  v.object({ type: v.literal('decision'), to, payload: decisionPayloadSchema }),
-  v.object({ type: v.literal('slot'), to, payload: slotPayloadSchema }),
-  v.object({ type: v.literal('end'), to, payload: v.object({ deviceId: uuidSchema }) }),
+  v.object({ type: v.literal('request'), to: addressSchema, payload: requestPayloadSchema }),
+  v.object({ type: v.literal('decision'), to: addressSchema, payload: decisionPayloadSchema }),
+  v.object({ type: v.literal('slot'), to: addressSchema, payload: slotPayloadSchema }),
+  v.object({
+    type: v.literal('end'),
+    to: addressSchema,
+    payload: v.object({ deviceId: uuidSchema }),
+  }),
 ]);
 export type AppliedSignal = v.InferOutput<typeof appliedSignalSchema>;
 

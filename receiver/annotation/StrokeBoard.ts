@@ -90,8 +90,8 @@ export class StrokeBoard {
       return;
     }
     const strokes = this.getList(authorId);
-    const knownCount = strokes.find(({ id }) => id === strokeId)?.points.length ?? 0;
-    if (edit.startIndex > knownCount) {
+    const existingPointCount = strokes.find(({ id }) => id === strokeId)?.points.length ?? 0;
+    if (edit.startIndex > existingPointCount) {
       this.sendSync(authorId);
       return;
     }
@@ -100,7 +100,7 @@ export class StrokeBoard {
     if (!stroke) {
       return;
     }
-    const addedCount = stroke.points.length - knownCount;
+    const addedCount = stroke.points.length - existingPointCount;
     const exceedsLimit =
       stroke.points.length > MAX_POINTS_PER_STROKE ||
       updated.length > MAX_STROKES_PER_AUTHOR ||

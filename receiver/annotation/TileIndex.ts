@@ -79,9 +79,9 @@ export class TileIndex {
 
   /** Adds `stroke`, or the new points of a known stroke. Returns the tiles that change. */
   putStroke(stroke: AuthoredStroke): Set<Tile> {
-    const known = this.entries.get(getStrokeKey(stroke));
-    const startIndex = known ? known.stroke.points.length - 1 : 0;
-    const entry = known ?? { stroke, order: this.nextOrder++, tiles: new Set<Tile>() };
+    const existingEntry = this.entries.get(getStrokeKey(stroke));
+    const startIndex = existingEntry ? existingEntry.stroke.points.length - 1 : 0;
+    const entry = existingEntry ?? { stroke, order: this.nextOrder++, tiles: new Set<Tile>() };
     entry.stroke = stroke;
     this.entries.set(getStrokeKey(stroke), entry);
 
@@ -108,7 +108,10 @@ export class TileIndex {
   private findSegmentTiles(stroke: AuthoredStroke, index: number): Set<Tile> {
     const [previous, point, next] = [index - 1, index, index + 1]
       .map(pointIndex => stroke.points[pointIndex])
-      .map(found => found && { x: found.x * this.size.width, y: found.y * this.size.height });
+      .map(
+        neighbor =>
+          neighbor && { x: neighbor.x * this.size.width, y: neighbor.y * this.size.height },
+      );
     const positions = point ? sampleSegment(previous ?? point, point, next ?? point) : [];
     // The extra pixel covers antialiasing.
     const radius = (getStrokeStyle(stroke, this.size).lineWidth + SAMPLE_SPACING) / 2 + 1;
@@ -118,15 +121,15 @@ export class TileIndex {
   private findTilesAround(center: Point, radius: number): Tile[] {
     const left = Math.floor((center.x - radius) / TILE_SIZE) * TILE_SIZE;
     const top = Math.floor((center.y - radius) / TILE_SIZE) * TILE_SIZE;
-    const found: Tile[] = [];
+    const tiles: Tile[] = [];
     for (let x = left; x <= center.x + radius; x += TILE_SIZE) {
       for (let y = top; y <= center.y + radius; y += TILE_SIZE) {
         const key = `${x},${y}`;
         const tile = this.tiles.get(key) ?? { x, y, ranges: new Map() };
         this.tiles.set(key, tile);
-        found.push(tile);
+        tiles.push(tile);
       }
     }
-    return found;
+    return tiles;
   }
 }

@@ -9,7 +9,7 @@ import { countChangedCells, type Fingerprint } from './fingerprint';
 export const SAMPLE_INTERVAL_MS = 1000;
 const RECENT_SNAPSHOT_COUNT = 10;
 // Kept in addition, because ten seconds of scrolling would otherwise evict every slide.
-const LASTING_SNAPSHOT_COUNT = 5;
+const STABLE_SNAPSHOT_COUNT = 5;
 
 // A blinking caret or the status bar's clock changes no more cells than this.
 const MAX_MINOR_CHANGE_CELLS = 16;
@@ -55,10 +55,12 @@ export class SnapshotHistory {
       ...this.snapshots.filter(snapshot => snapshot !== earlier),
       { backgroundId, sample, appearedAt: sampledAt, durationMs: 0 },
     ];
-    const lasting = snapshots.filter(({ durationMs }) => durationMs >= MIN_CONTENT_DURATION_MS);
+    const stableSnapshots = snapshots.filter(
+      ({ durationMs }) => durationMs >= MIN_CONTENT_DURATION_MS,
+    );
     const retained = [
       ...snapshots.slice(-RECENT_SNAPSHOT_COUNT),
-      ...lasting.slice(-LASTING_SNAPSHOT_COUNT),
+      ...stableSnapshots.slice(-STABLE_SNAPSHOT_COUNT),
     ];
     this.snapshots = snapshots.filter(
       snapshot => retained.includes(snapshot) || this.hasStrokes(snapshot.backgroundId),

@@ -39,7 +39,7 @@ export function queueHandler<Payload, Result>(
   handler: Handler<Payload, Result>,
 ): Handler<Payload, Result> {
   return (caller, payload) =>
-    caller.context.callQueue.run(caller.socket.id, () => handler(caller, payload));
+    caller.context.callQueue.runTask(caller.socket.id, () => handler(caller, payload));
 }
 
 /** Returns a phone's device ID, which the handshake has validated. */
@@ -57,7 +57,7 @@ async function applyToOwnSession(
 ): Promise<Session | Refusal> {
   const membership = getMembership(socket);
   return membership
-    ? context.sessions.apply(membership.sessionId, command)
+    ? context.sessions.executeCommand(membership.sessionId, command)
     : { error: 'not_joined' };
 }
 

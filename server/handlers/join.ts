@@ -17,7 +17,7 @@ async function admitPhone(
 ): Promise<PhoneCallResponse<'join'>> {
   const { sessions, io } = caller.context;
   const { deviceId } = attempt;
-  const verification = await sessions.apply(sessionId, { type: 'verify-join', attempt });
+  const verification = await sessions.executeCommand(sessionId, { type: 'verify-join', attempt });
   if (isRefusal(verification)) {
     return verification;
   }
@@ -26,7 +26,7 @@ async function admitPhone(
     return refusal;
   }
   const resumeToken = generateToken();
-  const session = await sessions.apply(sessionId, {
+  const session = await sessions.executeCommand(sessionId, {
     type: 'join',
     socket: getSocketReference(caller),
     attempt,

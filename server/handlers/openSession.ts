@@ -26,7 +26,12 @@ export async function openSession(
     createSession(randomUUID(), display.code, Date.now()),
   );
   const socket = getSocketReference(caller);
-  const session = await sessions.apply(sessionId, { type: 'register', socket, name, receiverId });
+  const session = await sessions.executeCommand(sessionId, {
+    type: 'register',
+    socket,
+    name,
+    receiverId,
+  });
   if (isRefusal(session)) {
     // The stored session reached a deadline and is now deleted.
     return openSession(caller, display, name, receiverId);

@@ -1,6 +1,6 @@
-import { isLocalHostname } from '../../common/protocol/addresses';
 import type { PasswordResult } from '../../common/protocol/calls';
 import { formatPairingUrl } from '../../common/protocol/pairingUrl';
+import { getNetworkHint } from '../../common/protocol/serverAddress';
 import type { Config } from '../config';
 import { derivePairingToken, derivePassword } from '../session/credentials';
 import type { Session } from '../session/state';
@@ -14,7 +14,7 @@ export function toPasswordResult(
     serverUrl: publicUrl,
     code,
     password,
-    networkHint: isLocalHostname(new URL(publicUrl).hostname) ? 'lan' : 'wan',
+    networkHint: getNetworkHint(publicUrl),
     pairingToken: derivePairingToken(serverSecret, id, passwordCounter),
   });
   return { password, pairingUrl };

@@ -13,7 +13,7 @@ export const handleResume: PhoneHandler<'resume'> = async (caller, { sessionId, 
     return { error: 'session_ended' };
   }
   const deviceId = getDeviceId(caller);
-  const session = await caller.context.sessions.apply(sessionId, {
+  const session = await caller.context.sessions.executeCommand(sessionId, {
     type: 'resume',
     socket: getSocketReference(caller),
     deviceId,

@@ -31,7 +31,7 @@ const handleAppliedSignal = queueHandler<AppliedSignal, EmptyResult>(async (call
       return refusal;
     }
   }
-  return toEmptyResponse(await sessions.apply(sessionId, command));
+  return toEmptyResponse(await sessions.executeCommand(sessionId, command));
 });
 
 export const handleSignal: PhoneHandler<'signal'> = (caller, signal) => {

@@ -27,7 +27,7 @@ export interface ConnectForm {
   control: Control<JoinFormValues>;
   joinFlow: JoinFlow;
   error: JoinError | null;
-  /** The server of the filled-in code, when it is not the usual one. */
+  /** The server of the filled-in code, when it is not the configured one. */
   otherServerUrl: string | null;
   isServerMissing: boolean;
   canSubmit: boolean;
@@ -49,7 +49,7 @@ export function useConnectForm(): ConnectForm {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const joinFlow = useJoinDisplay();
-  const usualServerUrl = useServerUrl();
+  const configuredServerUrl = useServerUrl();
   const isOnline = useAppSelector(selectIsOnline);
   const pendingLink = useAppSelector(state => state.session.pendingLink);
   const [lastOrigin, setLastOrigin] = useState<CodeOrigin | null>(null);
@@ -72,7 +72,7 @@ export function useConnectForm(): ConnectForm {
 
   const values = watch();
   const origin = lastOrigin?.code === values.code ? lastOrigin : null;
-  const serverUrl = origin?.serverUrl ?? usualServerUrl;
+  const serverUrl = origin?.serverUrl ?? configuredServerUrl;
   const error = findApplicableError(joinFlow.progress, values);
   const isLocked = useLockoutSeconds(error) > 0;
   const canSubmit = formState.isValid && isOnline && !isLocked;
@@ -100,7 +100,7 @@ export function useConnectForm(): ConnectForm {
     control,
     joinFlow,
     error,
-    otherServerUrl: serverUrl === usualServerUrl ? null : serverUrl,
+    otherServerUrl: serverUrl === configuredServerUrl ? null : serverUrl,
     isServerMissing: formState.isSubmitted && !serverUrl,
     canSubmit,
     submitForm: () => handleSubmit(joinWithValues)(),

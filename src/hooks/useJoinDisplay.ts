@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { describeJoinFailure, type JoinError } from '../services/session/joinErrors';
-import { isPermittedServerUrl } from '../services/session/serverAddress';
+import { isPermittedServerUrl } from '../../common/protocol/serverAddress';
 import { joinDisplay, type JoinTarget } from '../store/sessionThunks';
 
 import { useServerUrl } from './useServerUrl';
@@ -16,14 +16,14 @@ export interface JoinFlow {
   progress: JoinProgress;
   /** For a server that the user has chosen or confirmed. */
   joinTrustedTarget(target: JoinTarget): Promise<void>;
-  /** For a server named by a QR code or a link. Another server than the usual needs confirming. */
+  /** For a server named by a QR code or a link. Any but the configured one needs confirming. */
   joinExternalTarget(target: JoinTarget): void;
   resetProgress(): void;
 }
 
 export function useJoinDisplay(): JoinFlow {
   const dispatch = useAppDispatch();
-  const usualServerUrl = useServerUrl();
+  const configuredServerUrl = useServerUrl();
   const [progress, setProgress] = useState<JoinProgress>({ step: 'idle' });
   // Two calls can arrive before a render has updated `progress`.
   const isJoining = useRef(false);
@@ -42,9 +42,9 @@ export function useJoinDisplay(): JoinFlow {
   }
 
   function joinExternalTarget(target: JoinTarget): void {
-    if (target.serverUrl !== usualServerUrl && !isPermittedServerUrl(target.serverUrl)) {
+    if (target.serverUrl !== configuredServerUrl && !isPermittedServerUrl(target.serverUrl)) {
       setProgress({ step: 'failed', target, error: { name: 'insecure_server' } });
-    } else if (usualServerUrl && target.serverUrl !== usualServerUrl) {
+    } else if (configuredServerUrl && target.serverUrl !== configuredServerUrl) {
       setProgress({ step: 'confirming', target });
     } else {
       void joinTrustedTarget(target);

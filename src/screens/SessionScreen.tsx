@@ -26,7 +26,7 @@ export function SessionScreen({ navigation }: ScreenProps): ReactNode {
   const { session } = useServices();
   const isCapturing = useAppSelector(selectIsCapturing);
   const isSlotReady = useAppSelector(state => state.broadcast.phase.name === 'ready');
-  const hasShareOrRole = useAppSelector(
+  const needsLeaveConfirmation = useAppSelector(
     state => state.broadcast.phase.name !== 'idle' || selectIsModerator(state),
   );
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
@@ -63,7 +63,7 @@ export function SessionScreen({ navigation }: ScreenProps): ReactNode {
           <ShareRequestBanner />
         </>
       }
-      footer={<SessionActions onLeave={hasShareOrRole ? confirmLeave : leaveSession} />}
+      footer={<SessionActions onLeave={needsLeaveConfirmation ? confirmLeave : leaveSession} />}
     >
       <SessionSummary />
       <ParticipantList />

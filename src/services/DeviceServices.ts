@@ -127,7 +127,7 @@ export interface ScreenWakeLock {
   setEnabled(isEnabled: boolean): void;
 }
 
-/** Everything that the app needs from the device. The entry point passes it to `App`. */
+/** Everything that the app needs from the device. The entry point passes it to `createApp`. */
 export interface DeviceServices {
   /** The server to use until the user chooses one. */
   defaultServerUrl: string | null;

@@ -139,7 +139,7 @@ export function reconcileBroadcast(): AppThunk {
     const state = getState();
     const phase = state.broadcast.phase.name;
     const hasSlot = selectHasSlot(state);
-    const hasRequest = state.session.shared?.requests.some(
+    const hasRequest = state.session.sessionState?.requests.some(
       ({ deviceId }) => deviceId === state.device.id,
     );
     if (phase === 'idle') {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { codeSchema, networkHintSchema, uuidSchema } from '../../common/protocol/fields';
-import { serverAddressSchema } from '../services/session/serverAddress';
+import { serverAddressSchema } from '../../common/protocol/serverAddress';
 
 import { updateSettings } from './settingsSlice';
 

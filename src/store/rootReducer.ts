@@ -42,6 +42,7 @@ function persistSlice<State>(
     migrate: async (stored: PersistedState) =>
       stored && { ...v.parse(schema, stored), _persist: stored._persist },
   };
+  // The cast hides the `_persist` field, which the app never reads.
   return persistReducer(config, slice.reducer) as unknown as Reducer<State>;
 }
 

@@ -14,7 +14,7 @@ import {
 import { handleDecision, handleShareEnd, stopBroadcast } from './broadcastThunks';
 import { enterBackground } from './environmentSlice';
 import { type Notice, showNotice } from './noticeSlice';
-import { setParticipants, setSharedState } from './sessionSlice';
+import { setParticipants, setSessionState } from './sessionSlice';
 import {
   handleForeground,
   handleLink,
@@ -44,7 +44,7 @@ const STROKE_REFUSAL_NOTICES: Record<StrokeRefusal, Notice> = {
 function forwardSessionEvents(session: SessionConnection, dispatch: AppDispatch): void {
   session.on('status', status => dispatch(handleSessionStatus(status)));
   session.on('participants', participants => dispatch(setParticipants(participants)));
-  session.on('sessionState', state => dispatch(setSharedState(state)));
+  session.on('sessionState', state => dispatch(setSessionState(state)));
   session.on('end', reason => dispatch(showNotice(SESSION_END_NOTICES[reason])));
   session.on('signal', ({ type, payload }) => {
     if (type === 'decision') {

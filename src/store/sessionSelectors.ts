@@ -27,29 +27,31 @@ export function selectIsModerator(state: RootState): boolean {
 }
 
 export function selectChannelName({ session }: RootState): string {
-  return session.shared?.channelName ?? session.membership?.channelName ?? '';
+  return session.sessionState?.channelName ?? session.membership?.channelName ?? '';
 }
 
 /** True while signals get through to the receiver. */
 export function selectIsDisplayReachable({ session }: RootState): boolean {
-  return session.status === 'joined' && session.shared?.displayConnected === true;
+  return session.status === 'joined' && session.sessionState?.displayConnected === true;
 }
 
 export function selectHasControlGrant(state: RootState): boolean {
-  return selectIsDisplayReachable(state) && state.session.shared?.controllerId === state.device.id;
+  return (
+    selectIsDisplayReachable(state) && state.session.sessionState?.controllerId === state.device.id
+  );
 }
 
 export function selectCanDrawOnDisplay(state: RootState): boolean {
-  return state.session.shared?.drawingAllowed === true || selectIsModerator(state);
+  return state.session.sessionState?.drawingAllowed === true || selectIsModerator(state);
 }
 
 export const selectPendingRequests = createSelector(
-  (state: RootState) => state.session.shared?.requests,
+  (state: RootState) => state.session.sessionState?.requests,
   (requests = []) => requests.filter(({ status }) => status === 'pending'),
 );
 
 /** The position of this phone among the queued requests, from 1, or 0 when it is not queued. */
 export function selectQueuePosition({ session, device }: RootState): number {
-  const queue = session.shared?.requests.filter(({ status }) => status === 'approved') ?? [];
+  const queue = session.sessionState?.requests.filter(({ status }) => status === 'approved') ?? [];
   return queue.findIndex(({ deviceId }) => deviceId === device.id) + 1;
 }

@@ -17,7 +17,7 @@ interface SessionSliceState {
   membership: Membership | null;
   participants: Participant[];
   /** The latest `session-state` push. */
-  shared: SessionState | null;
+  sessionState: SessionState | null;
   /** An opened `chalkbeam://join` link that Connect has not filled in yet. */
   pendingLink: Pairing | null;
 }
@@ -26,7 +26,7 @@ const initialState: SessionSliceState = {
   status: 'idle',
   membership: null,
   participants: [],
-  shared: null,
+  sessionState: null,
   pendingLink: null,
 };
 
@@ -44,8 +44,8 @@ export const sessionSlice = createSlice({
     setParticipants: (state, { payload }: PayloadAction<Participant[]>) => {
       state.participants = payload;
     },
-    setSharedState: (state, { payload }: PayloadAction<SessionState>) => {
-      state.shared = payload;
+    setSessionState: (state, { payload }: PayloadAction<SessionState>) => {
+      state.sessionState = payload;
     },
     setPendingLink: (state, { payload }: PayloadAction<Pairing | null>) => {
       state.pendingLink = payload;
@@ -53,5 +53,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { setSessionStatus, setMembership, setParticipants, setSharedState, setPendingLink } =
+export const { setSessionStatus, setMembership, setParticipants, setSessionState, setPendingLink } =
   sessionSlice.actions;

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
-import { isLocalHostname } from '../../common/protocol/addresses';
 import { type Pairing, parseAppLink } from '../../common/protocol/pairingUrl';
+import { getNetworkHint } from '../../common/protocol/serverAddress';
 import type { NetworkStatus } from '../services/DeviceServices';
 import type { SessionStatus } from '../services/session/SessionConnection';
 import { type CallFailure, isCallFailure } from '../services/session/SignalingClient';
@@ -69,8 +69,7 @@ function recordDisplay({ serverUrl, networkHint }: JoinTarget, membership: Membe
           displayCode: membership.displayCode,
           displayName: membership.channelName,
           lastUsedAt: membership.joinedAt,
-          networkHint:
-            networkHint ?? (isLocalHostname(new URL(serverUrl).hostname) ? 'lan' : 'wan'),
+          networkHint: networkHint ?? getNetworkHint(serverUrl),
           serverUrl,
         }),
       );

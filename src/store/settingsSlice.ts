@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { brushSchema } from '../../common/protocol/strokes';
 import { DEFAULT_BRUSH } from '../services/annotation/brushes';
 import { QUALITIES } from '../services/qualityPresets';
-import { serverAddressSchema } from '../services/session/serverAddress';
+import { serverAddressSchema } from '../../common/protocol/serverAddress';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 

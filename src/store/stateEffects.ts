@@ -29,14 +29,14 @@ function selectNotificationKind(state: RootState): NotificationKind | null {
 
 function createNotification(
   kind: NotificationKind,
-  displayName: string,
+  channelName: string,
   t: TFunction,
 ): NotificationContent {
   const actions: NotificationAction[] = [kind === 'paused' ? 'resume' : 'pause', 'stop'];
   return {
     channelName: t('notification.channel'),
     title: t(`privacyBanner.${kind}`),
-    body: t(`notification.${kind}`, { displayName }),
+    body: t(`notification.${kind}`, { channelName }),
     actions: actions.map(id => ({ id, label: t(`broadcast.${id}`) })),
   };
 }

@@ -1,16 +1,17 @@
+import { EventEmitter } from 'eventemitter3';
+
 import type { Unsubscribe } from '../../../src/services/DeviceServices';
 
+/** One event, with the `subscribe` signature of the device services. */
 export class Emitter<Value = void> {
-  private readonly listeners = new Set<(value: Value) => void>();
+  private readonly events = new EventEmitter<'value'>();
 
   readonly subscribe = (listener: (value: Value) => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => {
-      this.listeners.delete(listener);
-    };
+    this.events.on('value', listener);
+    return () => this.events.off('value', listener);
   };
 
   emit(value: Value): void {
-    [...this.listeners].forEach(listener => listener(value));
+    this.events.emit('value', value);
   }
 }

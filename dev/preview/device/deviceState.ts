@@ -1,3 +1,4 @@
+import { watchState } from '../../../common/watchState';
 import type { Unsubscribe } from '../../../src/services/DeviceServices';
 import type { DeviceState } from '../simulatorTypes';
 
@@ -39,12 +40,9 @@ export function watchDeviceState<Value>(
   selectValue: (state: DeviceState) => Value,
   listener: (value: Value) => void,
 ): Unsubscribe {
-  let previousValue = selectValue(state);
-  return changes.subscribe(() => {
-    const value = selectValue(state);
-    if (value !== previousValue) {
-      previousValue = value;
-      listener(value);
-    }
-  });
+  return watchState(
+    { getState: getDeviceState, subscribe: changes.subscribe },
+    selectValue,
+    listener,
+  );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ConnectForm } from '../../hooks/useConnectForm';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { getServerHost } from '../../services/session/serverAddress';
+import { getServerHost } from '../../../common/protocol/serverAddress';
 import { space } from '../../styles/tokens';
 
 import { DigitsField } from './DigitsField';

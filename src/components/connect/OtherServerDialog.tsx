@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { JoinFlow } from '../../hooks/useJoinDisplay';
-import { getServerHost } from '../../services/session/serverAddress';
+import { getServerHost } from '../../../common/protocol/serverAddress';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 

@@ -13,9 +13,9 @@ import type { ModeratorSectionProps } from './useModeratorAction';
 
 export function PermissionSection({ onAction }: ModeratorSectionProps): ReactNode {
   const { t } = useTranslation();
-  const shared = useAppSelector(state => state.session.shared);
+  const sessionState = useAppSelector(state => state.session.sessionState);
   const controller = useAppSelector(state =>
-    selectParticipant(state, shared?.controllerId ?? null),
+    selectParticipant(state, sessionState?.controllerId ?? null),
   );
   return (
     <Section title={t('moderator.permissions')}>
@@ -23,7 +23,7 @@ export function PermissionSection({ onAction }: ModeratorSectionProps): ReactNod
         <SwitchRow
           title={t('moderator.requireApproval')}
           subtitle={t('moderator.requireApprovalHint')}
-          isChecked={shared?.approvalRequired ?? false}
+          isChecked={sessionState?.approvalRequired ?? false}
           onChange={approvalRequired =>
             onAction({ type: 'decision', payload: { action: 'set-approval', approvalRequired } })
           }

@@ -15,7 +15,7 @@ import type { ModeratorSectionProps } from './useModeratorAction';
 
 export function RequestSection({ onAction }: ModeratorSectionProps): ReactNode {
   const { t } = useTranslation();
-  const requests = useAppSelector(state => state.session.shared?.requests) ?? [];
+  const requests = useAppSelector(state => state.session.sessionState?.requests) ?? [];
   return (
     <Section title={t('moderator.requests')}>
       <Card>

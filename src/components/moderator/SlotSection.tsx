@@ -19,7 +19,7 @@ export function SlotSection({ onAction }: ModeratorSectionProps): ReactNode {
   const { t } = useTranslation();
   const holders = useAppSelector(selectSlotHolders);
   const currentSlotCount = useAppSelector(
-    state => state.session.shared?.slotCount ?? MAX_SLOT_COUNT,
+    state => state.session.sessionState?.slotCount ?? MAX_SLOT_COUNT,
   );
 
   function describeShare({ slot, sharing, paused, connected }: Participant): string {

@@ -16,7 +16,7 @@ function selectSignalingProblem({ session }: RootState): SignalingProblem | null
   if (session.status === 'failed') {
     return 'failed';
   }
-  return session.shared?.displayConnected === false ? 'displayOffline' : null;
+  return session.sessionState?.displayConnected === false ? 'displayOffline' : null;
 }
 
 interface ConnectionBannerProps {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { nameSchema } from '../../../common/protocol/fields';
+import { MAX_NAME_CODE_POINTS } from '../../../common/protocol/limits';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { renameDevice } from '../../store/sessionThunks';
 import { Dialog } from '../ui/Dialog';
@@ -53,7 +54,7 @@ export function NameDialog({ onClose }: NameDialogProps): ReactNode {
       <TextField
         label={t('settings.displayName')}
         hint={t('settings.displayNameHint')}
-        error={error && t(`settings.nameErrors.${error}`)}
+        error={error && t(`settings.nameErrors.${error}`, { maxLength: MAX_NAME_CODE_POINTS })}
         value={text}
         autoFocus
         selectTextOnFocus

@@ -5,11 +5,8 @@ import * as v from 'valibot';
 import { useServices } from '../../contexts/ServicesContext';
 import { useServerUrl } from '../../hooks/useServerUrl';
 import { useAppDispatch } from '../../hooks/useStore';
-import {
-  checkServerHealth,
-  serverAddressSchema,
-  type ServerHealth,
-} from '../../services/session/serverAddress';
+import { serverAddressSchema } from '../../../common/protocol/serverAddress';
+import { checkServerHealth, type ServerHealth } from '../../services/session/serverHealth';
 import { updateSettings } from '../../store/settingsSlice';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -1,6 +1,7 @@
 import type { Brush } from '../../../common/annotation/strokeGeometry';
+import { brushSchema } from '../../../common/protocol/strokes';
 
-export const BRUSH_TOOLS = ['pen', 'highlighter', 'eraser'] as const;
+export const BRUSH_TOOLS = brushSchema.entries.tool.options;
 
 export const BRUSH_COLORS = [
   { name: 'red', value: '#f0263c' },

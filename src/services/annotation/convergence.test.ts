@@ -51,7 +51,7 @@ function runSteps(steps) {
   jest.clearAllTimers();
   const simulation = new StrokeSimulation();
   steps.forEach((step, index) => ACTIONS[step.name](simulation, step, index));
-  simulation.settle();
+  simulation.runUntilIdle();
   return simulation;
 }
 

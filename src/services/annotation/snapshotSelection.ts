@@ -15,10 +15,10 @@ export function selectInitialSnapshot(
   const earlierSnapshots = snapshots.filter(
     ({ ageMs }) => ageMs - timeInForegroundMs >= MIN_CONTENT_DURATION_MS,
   );
-  const lastingSnapshots = earlierSnapshots.filter(
+  const stableSnapshots = earlierSnapshots.filter(
     ({ ageMs, durationMs }) =>
       durationMs >= MIN_CONTENT_DURATION_MS &&
       ageMs - durationMs - timeInForegroundMs <= MAX_APP_SWITCH_DURATION_MS,
   );
-  return lastingSnapshots.at(-1) ?? earlierSnapshots.at(-1) ?? snapshots.at(-1);
+  return stableSnapshots.at(-1) ?? earlierSnapshots.at(-1) ?? snapshots.at(-1);
 }

@@ -2,9 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 
 import { uuidSchema } from '../../../common/protocol/fields';
+import { serverAddressSchema } from '../../../common/protocol/serverAddress';
 import type { KeyValueStorage } from '../DeviceServices';
-
-import { serverAddressSchema } from './serverAddress';
 
 const DEVICE_ID_KEY = 'deviceId';
 const SESSION_KEY = 'session';

@@ -67,7 +67,7 @@ export class StrokeSimulation {
   }
 
   /** Lifts the finger, reconnects, and runs until no message or timer is pending. */
-  settle() {
+  runUntilIdle() {
     this.author.finishStroke();
     this.reconnect();
     for (let round = 0; round < MAX_SETTLING_ROUNDS; round++) {

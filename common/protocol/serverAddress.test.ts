@@ -1,5 +1,3 @@
-// The phone parses addresses with this polyfill, not with Node's URL.
-import 'react-native-url-polyfill/auto';
 import * as v from 'valibot';
 
 import { serverAddressSchema } from './serverAddress';

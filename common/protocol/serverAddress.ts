@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { isLocalHostname } from '../../../common/protocol/addresses';
-import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '../../../common/protocol/limits';
+import { isLocalHostname } from './addresses';
+import type { NetworkHint } from './fields';
 
 const URL_SCHEME = /^[a-z]+:\/\//i;
 const HOSTNAME = /^([\w.-]+|\[[\da-f:]+\])$/;
@@ -38,24 +38,6 @@ export function getServerHost(serverUrl: string): string {
   return new URL(serverUrl).host;
 }
 
-export type ServerHealth = 'ok' | 'unavailable' | 'other_service' | 'unreachable';
-
-const healthResponseSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ service: v.literal('chalkbeam'), status: v.picklist(['ok', 'unavailable']) }),
-);
-
-export async function checkServerHealth(serverUrl: string): Promise<ServerHealth> {
-  const abortController = new AbortController();
-  const timer = setTimeout(() => abortController.abort(), ACKNOWLEDGEMENT_TIMEOUT_MS);
-  try {
-    const response = await fetch(`${serverUrl}/healthz`, { signal: abortController.signal });
-    const result = v.safeParse(healthResponseSchema, await response.text());
-    return result.success ? result.output.status : 'other_service';
-  } catch {
-    return 'unreachable';
-  } finally {
-    clearTimeout(timer);
-  }
+export function getNetworkHint(serverUrl: string): NetworkHint {
+  return isLocalHostname(new URL(serverUrl).hostname) ? 'lan' : 'wan';
 }
