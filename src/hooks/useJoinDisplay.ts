@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { describeJoinFailure, type JoinError } from '../services/session/joinErrors';
 import { isPermittedServerUrl } from '../../common/protocol/serverAddress';
+import { describeJoinFailure, type JoinError } from '../services/session/joinErrors';
 import { joinDisplay, type JoinTarget } from '../store/sessionThunks';
 
 import { useServerUrl } from './useServerUrl';

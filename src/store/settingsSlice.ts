@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
+import { serverAddressSchema } from '../../common/protocol/serverAddress';
 import { brushSchema } from '../../common/protocol/strokes';
 import { DEFAULT_BRUSH } from '../services/annotation/brushes';
 import { QUALITIES } from '../services/qualityPresets';
-import { serverAddressSchema } from '../../common/protocol/serverAddress';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 

@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { test as base } from '../../receiver/testing/fixtures';
-import type { Display } from '../../support/Display';
 import type { PhoneOptions } from '../../support/Phone';
 import { COLORS, expectColor } from '../../support/pixels';
 

@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Size } from '../../../common/annotation/coordinates';
-import type { Display } from '../../support/Display';
 import { test as base } from '../../support/fixtures';
 import { routeIceOverLoopback } from '../../support/pages';
 import { DEFAULT_SCREEN_SIZE } from '../../support/Phone';

@@ -10,7 +10,7 @@ const RESUME_TIMEOUT_MS = 30_000;
 
 /**
  * Runs `interruptServer` during a broadcast, and expects that the picture keeps moving until the
- * session is whole again, with the same password and without a second join.
+ * session has resumed, with the same password and without a second join.
  */
 export async function expectSeamlessResume(
   sender: Phone,

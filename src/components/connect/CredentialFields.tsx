@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getServerHost } from '../../../common/protocol/serverAddress';
 import type { ConnectForm } from '../../hooks/useConnectForm';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { getServerHost } from '../../../common/protocol/serverAddress';
 import { space } from '../../styles/tokens';
 
 import { DigitsField } from './DigitsField';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { JoinFlow } from '../../hooks/useJoinDisplay';
 import { getServerHost } from '../../../common/protocol/serverAddress';
+import type { JoinFlow } from '../../hooks/useJoinDisplay';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
+import { serverAddressSchema } from '../../../common/protocol/serverAddress';
 import { useServices } from '../../contexts/ServicesContext';
 import { useServerUrl } from '../../hooks/useServerUrl';
 import { useAppDispatch } from '../../hooks/useStore';
-import { serverAddressSchema } from '../../../common/protocol/serverAddress';
 import { checkServerHealth, type ServerHealth } from '../../services/session/serverHealth';
 import { updateSettings } from '../../store/settingsSlice';
 import { Banner } from '../ui/Banner';

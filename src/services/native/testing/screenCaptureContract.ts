@@ -90,7 +90,7 @@ export function testScreenCaptureContract(service, confirmPicker) {
     expect(onEnded).toHaveBeenCalledTimes(1);
   });
 
-  test('pauses and resumes without stopping the capturer', async () => {
+  test('replaceTrack(null) leaves the native capturer running', async () => {
     const { capture } = await startCapture();
     const sender = createSender();
 
