@@ -110,3 +110,15 @@ test('keeps the QR code readable under strokes', async ({ display, joinClient })
   await expectColor(display.stage, COLORS.red, { point: { x: 0.5, y: 0.05 } });
   expect(await display.readPairingUrl()).toBe(expectedUrl);
 });
+
+test('requests a screen wake lock', async ({ display }) => {
+  await display.page.addInitScript(() => {
+    const { request } = WakeLock.prototype;
+    WakeLock.prototype.request = function (type) {
+      window.requestedLockType = type;
+      return request.call(this, type);
+    };
+  });
+  await display.page.reload();
+  await expect.poll(() => display.page.evaluate(() => window.requestedLockType)).toBe('screen');
+});

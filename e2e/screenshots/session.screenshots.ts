@@ -1,4 +1,5 @@
-import { test } from '../receiver/testing/fixtures';
+import { getSwitch, getViewerPicture, grantControl, openViewer, setRole } from '../group/fixtures';
+import { expect, test } from '../receiver/testing/fixtures';
 import { COLORS } from '../support/pixels';
 
 import {
@@ -117,4 +118,46 @@ test('Leave', async ({ joinPhone }) => {
   const phone = await joinPhone();
   await phone.device.runCommand('pressBack');
   await capturePhone('session-leave', phone.getText('Leave this session?'));
+});
+
+test('Denied request', async ({ joinPhone, display }) => {
+  const phone = await joinPhone({ name: 'Pupil 1' });
+  const approval = (await display.openManagePanel()).getByRole('switch', {
+    name: 'Require approval',
+  });
+  await approval.click();
+  await expect(approval).toBeChecked();
+  await phone.getButton('Start broadcast').tap();
+  await display.getButton('Deny').click();
+  await capturePhone('session-denied', phone.getAlert('Denied'));
+});
+
+test('Remote control', async ({ joinPhone, display }) => {
+  const phone = await joinPhone({ name: 'Pupil 1' });
+  await setRole(display, phone, 'Viewer');
+  await grantControl(display, phone);
+  await capturePhone('session-viewer-role', phone.getText('Viewer'));
+
+  await openViewer(phone);
+  await getSwitch(phone, 'Remote control').tap();
+  await getViewerPicture(phone).tap();
+  await capturePhone('viewer-control', getViewerPicture(phone));
+  await captureReceiver('control', display.page.getByText('Pupil 1 is in control'));
+
+  await display.page.close();
+  await capturePhone('viewer-display-offline', phone.getAlert('The display is offline'));
+});
+
+test('No media path', async ({ joinPhone, display }) => {
+  const phone = await joinPhone({ name: 'Teacher' });
+  for (const { page } of [phone, display]) {
+    await page.evaluate(() => (RTCPeerConnection.prototype.addIceCandidate = async () => {}));
+  }
+  await phone.getButton('View display').tap();
+  await capturePhone('viewer-connecting', phone.getText('Connecting to the display…'));
+
+  await phone.getButton('Back').tap();
+  await phone.getButton('Start broadcast').tap();
+  await phone.device.confirmPicker();
+  await capturePhone('broadcasting-no-path', phone.getAlert("Video isn't getting through"));
 });
