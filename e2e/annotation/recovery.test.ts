@@ -37,7 +37,7 @@ test('a connection lost mid-stroke leaves the same strokes on both ends', async 
   await phone.device.runCommand('setNetwork', 'airplane');
   await expect(phone.getAlert('Connection lost')).toBeVisible();
   await touch.moveFingers([await whiteboard.locatePoint({ x: 0.5, y: 0.9 })], 1);
-  await touch.lift();
+  await touch.liftFingers();
   await setBatchCopyCount(phone, 1);
   await phone.device.runCommand('setNetwork', 'online');
 

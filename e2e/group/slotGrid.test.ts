@@ -35,7 +35,7 @@ async function dragTile(phone, slot, target) {
 test('dragging a sender to an empty slot moves them there', async ({ moderator }) => {
   const touch = await dragTile(moderator, 1, getTile(moderator, 4));
 
-  await touch.lift();
+  await touch.liftFingers();
 
   await expectHolders(moderator, ['Empty', 'Pupil 2', 'Empty', 'Pupil 1']);
 });

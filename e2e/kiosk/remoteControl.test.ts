@@ -57,7 +57,7 @@ test('revoking the grant during a drag releases the button, and nothing moves af
   await display.getButton('Revoke control').press('Enter');
   await expect(getSwitch(controller, 'Remote control')).toBeDisabled();
   await touch.moveFingers([await getPoint(0.75)]);
-  await touch.lift();
+  await touch.liftFingers();
   await tapPicture(controller, { x: 0.9, y: 0.1 });
   // The leave reaches the receiver after everything that the phone has sent before it.
   await controller.getButton('Back').tap();

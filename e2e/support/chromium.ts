@@ -27,14 +27,12 @@ export interface ChromiumOptions {
   fieldTrials?: Record<string, string>;
   /** Signals mDNS names instead of local addresses, as a display's browser does by default. */
   hidesLocalAddresses?: boolean;
-  extraArguments?: string[];
 }
 
 /** Returns the argument for `chromium.launch`. */
 export function getLaunchOptions({
   fieldTrials = SENDER_FIELD_TRIALS,
   hidesLocalAddresses = false,
-  extraArguments = [],
 }: ChromiumOptions = {}): LaunchOptions {
   const disabledFeatures = hidesLocalAddresses
     ? DISABLED_FEATURES
@@ -49,7 +47,6 @@ export function getLaunchOptions({
       '--disable-background-networking',
       '--disable-gpu',
       '--disable-quic',
-      ...extraArguments,
     ],
   };
 }

@@ -53,7 +53,7 @@ export class ActiveTouch {
     }
   }
 
-  async lift(): Promise<void> {
+  async liftFingers(): Promise<void> {
     if (this.hasMoved) {
       await delay(REST_BEFORE_LIFT_MS);
     }
@@ -87,7 +87,10 @@ export async function startTouch(page: Page, ...points: PagePoint[]): Promise<Ac
 /** Queues all events at once, so that CPU load cannot stretch a tap or separate two taps. */
 export async function tapPoint(page: Page, point: PagePoint, tapCount = 1): Promise<void> {
   const touch = await startTouch(page);
-  const taps = Array.from({ length: tapCount }, () => [touch.addFinger(point), touch.lift()]);
+  const taps = Array.from({ length: tapCount }, () => [
+    touch.addFinger(point),
+    touch.liftFingers(),
+  ]);
   await Promise.all(taps.flat());
 }
 
@@ -108,7 +111,7 @@ export async function dragFinger(page: Page, path: PagePoint[], stepCount?: numb
   for (const point of path.slice(1)) {
     await touch.moveFingers([point], stepCount);
   }
-  await touch.lift();
+  await touch.liftFingers();
 }
 
 function getFingerPair({ x, y }: PagePoint, distance: number): PagePoint[] {
@@ -127,7 +130,7 @@ export async function pinchFingers(
 ): Promise<void> {
   const touch = await startTouch(page, ...getFingerPair(center, startDistance));
   await touch.moveFingers(getFingerPair(center, endDistance), 2 * DEFAULT_STEP_COUNT);
-  await touch.lift();
+  await touch.liftFingers();
 }
 
 /** Drags two fingers that stay `distance` apart. `start` and `end` are their midpoints. */
@@ -139,5 +142,5 @@ export async function dragTwoFingers(
 ): Promise<void> {
   const touch = await startTouch(page, ...getFingerPair(start, distance));
   await touch.moveFingers(getFingerPair(end, distance), 2 * DEFAULT_STEP_COUNT);
-  await touch.lift();
+  await touch.liftFingers();
 }

@@ -45,12 +45,12 @@ function drawTextLine(
 /** Stands in for the lobby, whose password and QR code are for people in the room. */
 export function drawEmptyStage(
   context: CanvasRenderingContext2D,
-  displayName: string,
+  channelName: string,
   area: Rectangle,
 ): void {
   const height = area.height * TITLE_HEIGHT_FRACTION;
   const middle = area.height / 2;
-  drawTextLine(context, displayName, { ...area, y: middle - height, height });
+  drawTextLine(context, channelName, { ...area, y: middle - height, height });
   const subtitle = { ...area, y: middle, height: height / 2 };
   drawTextLine(context, t('stage.empty'), subtitle, darkPalette.textMuted);
 }

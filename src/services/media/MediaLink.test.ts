@@ -58,7 +58,7 @@ describe('without a path', () => {
     expect(statuses).toEqual([expectedStatus]);
   });
 
-  test('does not blame the network while the receiver refuses the offers', async () => {
+  test('reports no blocked status while the receiver refuses the offers', async () => {
     fakes.setAnswer({ error: 'viewer_limit' });
     openLink();
     await jest.advanceTimersByTimeAsync(30_000);

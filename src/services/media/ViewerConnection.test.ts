@@ -83,7 +83,7 @@ test('reports only the viewer limit for as long as the receiver refuses', async 
   expect(new Set(onStatus.mock.calls.flat())).toEqual(new Set(['viewer_limit']));
 });
 
-test('connects once the receiver has room', async () => {
+test('connects once the receiver is below the viewer limit', async () => {
   fakes.setAnswer({ error: 'viewer_limit' });
   openConnection();
   await jest.advanceTimersByTimeAsync(1000);

@@ -6,7 +6,7 @@ import { pollForFirstFrame } from './firstFramePoll';
 import { type LinkStatus, type MediaDependencies, MediaLink } from './MediaLink';
 import { findStats } from './statsReport';
 
-// The receiver sends about one frame a second while the display is static.
+// The receiver sends two frames a second while the display is static.
 const STALL_TIMEOUT_MS = 3000;
 
 export type ViewerStatus = LinkStatus | AnswerError;

@@ -17,7 +17,7 @@ const POOR_ROUND_TRIP_MS = 500;
 /** The fractions of the frame interval that software encoding and decoding may take. */
 const ENCODE_BUDGET = 0.4;
 const DECODE_BUDGET = 0.9;
-/** The reserve that a step up needs, so that it is not followed by a step down. */
+/** The margin that a step up needs, so that it is not followed by a step down. */
 const HEADROOM_FACTOR = 1.3;
 
 export type MediaCondition = 'congested' | 'stalled' | 'overloaded' | 'steady' | 'underused';

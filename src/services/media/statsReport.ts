@@ -29,7 +29,7 @@ interface StatsByType {
     powerEfficientEncoder?: boolean;
   };
   'remote-inbound-rtp': { fractionLost?: number };
-  'inbound-rtp': { framesDecoded?: number; frameWidth?: number; frameHeight?: number };
+  'inbound-rtp': { frameWidth?: number; frameHeight?: number };
   codec: { mimeType?: string };
 }
 
