@@ -48,7 +48,7 @@ export async function startServer(
   };
 
   const cleanupSteps: (() => Promise<unknown>)[] = [() => pool.end()];
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     for (const step of cleanupSteps.splice(0).reverse()) {
       await step().catch(error => logger.warn({ err: error }, 'A shutdown step failed'));
     }
@@ -77,8 +77,8 @@ export async function startServer(
       startMaintenance(context),
     );
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
-  return { port: (app.server.address() as AddressInfo).port, close };
+  return { port: (app.server.address() as AddressInfo).port, close: closeServer };
 }
